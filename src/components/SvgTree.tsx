@@ -1,0 +1,66 @@
+import { memo, type ElementType, type ReactElement, type ReactNode } from 'react';
+import {
+  Circle,
+  ClipPath,
+  Defs,
+  Ellipse,
+  G,
+  Image,
+  Line,
+  LinearGradient,
+  Path,
+  RadialGradient,
+  Rect,
+  Stop,
+  Text,
+  Use,
+} from 'react-native-svg';
+import type { SvgAttributes, SvgNode, SvgTag } from '../domain/svg';
+import { useImageUri } from './ImageUriProvider';
+
+function ResolvedImage({ href, ...attributes }: SvgAttributes): ReactElement {
+  const resolveImageUri = useImageUri();
+  return <Image {...attributes} href={resolveImageUri(String(href))} />;
+}
+
+const COMPONENT_BY_TAG: Record<SvgTag, ElementType> = {
+  g: G,
+  defs: Defs,
+  use: Use,
+  path: Path,
+  rect: Rect,
+  circle: Circle,
+  ellipse: Ellipse,
+  line: Line,
+  text: Text,
+  image: ResolvedImage,
+  clipPath: ClipPath,
+  linearGradient: LinearGradient,
+  radialGradient: RadialGradient,
+  stop: Stop,
+};
+
+function renderNodes(nodes: readonly SvgNode[]): ReactNode[] {
+  return nodes.map((node, index) =>
+    // A native gradient reads the props of its direct children, so a stop cannot be wrapped.
+    node.tag === 'stop' ? (
+      <Stop key={index} {...node.attributes} />
+    ) : (
+      <SvgElement key={index} node={node} />
+    ),
+  );
+}
+
+const SvgElement = memo(function SvgNodeElement({ node }: { node: SvgNode }) {
+  const Component = COMPONENT_BY_TAG[node.tag];
+  return (
+    <Component {...node.attributes}>
+      {typeof node.children === 'string' ? node.children : renderNodes(node.children)}
+    </Component>
+  );
+});
+
+/** Renders nodes inside an `Svg`. A node that keeps its identity is not rendered again. */
+export const SvgTree = memo(function SvgNodeList({ nodes }: { nodes: readonly SvgNode[] }) {
+  return <>{renderNodes(nodes)}</>;
+});
