@@ -17,18 +17,27 @@ export function sumAmounts(amounts: readonly Big.BigSource[]): Big {
   return amounts.reduce<Big>((sum, amount) => sum.plus(amount), new Big(0));
 }
 
-/** Rounds amounts to cents by largest remainder, so that they add up to their rounded sum. */
-export function roundToMatchTotal(exactAmounts: readonly Big[]): Big[] {
-  const roundedDown = exactAmounts.map(amount => amount.round(2, Big.roundDown));
-  const shortfall = roundMoney(sumAmounts(exactAmounts)).minus(sumAmounts(roundedDown));
-  const incrementedIndexes = exactAmounts
-    .map((amount, index) => ({ index, remainder: amount.mod('0.01') }))
+/**
+ * Gives each item its non-negative amount in cents, rounded by largest remainder, so that the
+ * amounts add up to their exact sum rounded once.
+ */
+export function roundToMatchTotal<Item>(
+  items: readonly Item[],
+  getExactAmount: (item: Item) => Big,
+): (Item & { amount: Big })[] {
+  const entries = items.map((item, index) => {
+    const exactAmount = getExactAmount(item);
+    const amount = exactAmount.round(2, Big.roundDown);
+    return { item, index, amount, remainder: exactAmount.minus(amount) };
+  });
+  const missingCentCount = roundMoney(sumAmounts(entries.map(entry => entry.remainder))).times(100);
+  const roundedUpEntries = [...entries]
     .sort((first, second) => second.remainder.cmp(first.remainder) || first.index - second.index)
-    .slice(0, shortfall.times(100).toNumber())
-    .map(({ index }) => index);
-  return roundedDown.map((amount, index) =>
-    incrementedIndexes.includes(index) ? amount.plus('0.01') : amount,
-  );
+    .slice(0, missingCentCount.toNumber());
+  return entries.map(entry => ({
+    ...entry.item,
+    amount: roundedUpEntries.includes(entry) ? entry.amount.plus('0.01') : entry.amount,
+  }));
 }
 
 const formatterByCurrency = new Map<string, Intl.NumberFormat>();

@@ -1,0 +1,5 @@
+export * from './buildCountertopGeometry';
+export * from './constants';
+export * from './parts';
+export { getBodyOutline, getCutoutOutline } from './sinkGroup';
+export * from './types';

@@ -1,0 +1,2 @@
+export * from './fitWarnings';
+export * from './fixes';
