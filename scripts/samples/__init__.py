@@ -1,0 +1,1 @@
+"""Generates the sample shades and the room textures from fixed seeds."""
