@@ -1,0 +1,48 @@
+import { useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { createThemedStyles, fonts, useTheme } from './theme';
+
+export interface InputProps extends TextInputProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  ref?: Ref<TextInput>;
+}
+
+/** The themed text input inside every field. The field draws its frame and its focus ring. */
+export function Input({ value, onChangeText, style, ...inputProps }: InputProps): ReactElement {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+
+  // In an overlay, `value` arrives one commit after the keystroke. Rendering the stale value in
+  // between would make the native input revert its text and lose the caret position.
+  const [pendingText, setPendingText] = useState<string | null>(null);
+  useLayoutEffect(() => setPendingText(null), [pendingText]);
+
+  return (
+    <TextInput
+      value={pendingText ?? value}
+      onChangeText={text => {
+        setPendingText(text);
+        onChangeText(text);
+      }}
+      placeholderTextColor={colors.textSecondary}
+      selectionColor={colors.accent}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={2}
+      style={[styles.input, style]}
+      {...inputProps}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  input: {
+    minWidth: 0,
+    padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colors.textPrimary,
+  },
+}));

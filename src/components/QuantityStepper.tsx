@@ -1,0 +1,99 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useFieldFocus } from './FieldScrollView';
+import { InlineMessage } from './InlineMessage';
+import type { StepHandler } from './StepButton';
+import { StepperInput } from './StepperInput';
+import { spacing } from './theme';
+import { useStableCallback } from './useStableCallback';
+
+interface QuantityStepperProps {
+  /** Read by screen readers; the surrounding row shows the visible label. */
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  onChange: (value: number) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+function parseInteger(text: string): number | null {
+  return /^\d+$/.test(text.trim()) ? Number(text) : null;
+}
+
+/** A whole number, typed or stepped, by the same rules as `LengthField`. */
+export function QuantityStepper({
+  label,
+  value,
+  min,
+  max,
+  onChange,
+  style,
+}: QuantityStepperProps): ReactElement {
+  const { fieldRef, isFocused, setFocused } = useFieldFocus();
+  const [typingRun, setTypingRun] = useState<{ text: string; initialValue: number } | null>(null);
+  const [message, setMessage] = useState<string | null>(null);
+
+  function clampQuantity(quantity: number): number {
+    return Math.min(max, Math.max(min, quantity));
+  }
+
+  function applyQuantity(quantity: number): void {
+    if (quantity !== value) {
+      onChange(quantity);
+    }
+  }
+
+  function changeText(text: string): void {
+    setTypingRun({ text, initialValue: typingRun?.initialValue ?? value });
+    setMessage(null);
+    const quantity = parseInteger(text);
+    if (quantity !== null && quantity === clampQuantity(quantity)) {
+      applyQuantity(quantity);
+    }
+  }
+
+  const commitText = useStableCallback(() => {
+    if (!typingRun) {
+      return;
+    }
+    setTypingRun(null);
+    const quantity = parseInteger(typingRun.text);
+    const correctedQuantity = clampQuantity(quantity ?? typingRun.initialValue);
+    if (correctedQuantity !== quantity) {
+      setMessage(`Enter a whole number from ${min} to ${max}.`);
+      applyQuantity(correctedQuantity);
+    }
+  });
+  useEffect(() => commitText, [commitText]);
+
+  const applyStep = useStableCallback<Parameters<StepHandler>, void>(({ direction, stepCount }) => {
+    setTypingRun(null);
+    setMessage(null);
+    applyQuantity(clampQuantity(value + direction * stepCount));
+  });
+
+  return (
+    <View ref={fieldRef} style={[styles.field, style]}>
+      <StepperInput
+        label={label}
+        value={typingRun?.text ?? String(value)}
+        inputMode="numeric"
+        isFocused={isFocused}
+        canDecrease={value > min}
+        canIncrease={value < max}
+        onStep={applyStep}
+        onChangeText={changeText}
+        onSubmitEditing={commitText}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          setFocused(false);
+          commitText();
+        }}
+      />
+      <InlineMessage message={message} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { width: 140, gap: spacing.xs } });

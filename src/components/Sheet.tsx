@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+import { DiscardDialog } from './DiscardDialog';
+import { Overlay } from './Overlay';
+import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+import { useStableCallback } from './useStableCallback';
+
+interface SheetProps extends SheetPanelProps {
+  visible?: boolean;
+  /** Asks before the sheet closes, so that typed text is not lost. */
+  hasUnsavedChanges?: boolean;
+}
+
+/** A panel that rises from the bottom of a phone, and is centred on a tablet. */
+export function Sheet({ visible = true, ...sheetProps }: SheetProps): ReactElement | null {
+  return visible ? <OpenSheet {...sheetProps} /> : null;
+}
+
+function OpenSheet({ hasUnsavedChanges, onClose, ...panelProps }: SheetProps): ReactElement {
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = useStableCallback(() =>
+    hasUnsavedChanges ? setIsConfirmingDiscard(true) : onClose(),
+  );
+  return (
+    <>
+      <Overlay onRequestClose={requestClose}>
+        <SheetPanel {...panelProps} onClose={requestClose} />
+      </Overlay>
+      <DiscardDialog
+        visible={isConfirmingDiscard}
+        onKeepEditing={() => setIsConfirmingDiscard(false)}
+        onDiscard={() => {
+          setIsConfirmingDiscard(false);
+          onClose();
+        }}
+      />
+    </>
+  );
+}

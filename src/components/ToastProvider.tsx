@@ -1,0 +1,124 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from './Text';
+import { createThemedStyles, radii, shadows, sizes, spacing } from './theme';
+import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+
+const TOAST_DURATION_MS = 3500;
+const ACTION_TOAST_DURATION_MS = 7000;
+/** Keeps the toast above a tab bar or an action bar. */
+const BOTTOM_BAR_CLEARANCE = 84;
+
+interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface Toast {
+  message: string;
+  action?: ToastAction;
+}
+
+interface ToastControls {
+  /** Replaces the current toast, if there is one. */
+  showToast(message: string, action?: ToastAction): void;
+}
+
+const ToastContext = createContext<ToastControls | null>(null);
+
+export function useToast(): ToastControls {
+  const controls = useContext(ToastContext);
+  if (!controls) {
+    throw new Error('useToast requires a ToastProvider ancestor');
+  }
+  return controls;
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<Toast | null>(null);
+  const controls = useMemo<ToastControls>(
+    () => ({ showToast: (message, action) => setToast({ message, action }) }),
+    [],
+  );
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    const durationMs = toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    const timer = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  return (
+    <ToastContext value={controls}>
+      {children}
+      {toast && <ToastView {...toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
+
+function ToastView({
+  message,
+  action,
+  onDismiss,
+}: Toast & { onDismiss: () => void }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useAnnouncement(message);
+  return (
+    <KeyboardStickyView style={[styles.area, { bottom: insets.bottom + BOTTOM_BAR_CLEARANCE }]}>
+      <View style={[styles.toast, !action && styles.passiveToast]}>
+        <Text role="status" variant="bodyMedium" tone="inverse" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <Text variant="bodyStrong" style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  area: {
+    position: 'absolute',
+    left: spacing.screen,
+    right: spacing.screen,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    maxWidth: 480,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.button,
+    backgroundColor: colors.textPrimary,
+    boxShadow: shadows.floating,
+  },
+  passiveToast: { pointerEvents: 'none' },
+  message: { flexShrink: 1, paddingVertical: spacing.md },
+  action: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  actionLabel: { color: colors.accentMuted, textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,124 @@
+import { useEffect, useState } from 'react';
+import {
+  formatLengthNumber,
+  readLengthInput,
+  stepLength,
+  type LengthLimits,
+} from '../domain/length';
+import { useHaptics } from './HapticsProvider';
+import type { StepHandler } from './StepButton';
+import { useStableCallback } from './useStableCallback';
+
+export interface LengthEditorOptions extends LengthLimits {
+  valueMm: number;
+  stepMm: number;
+  /** All changes of one hold or one typing run share an `editId`, so they undo as one step. */
+  onChange: (valueMm: number, editId: string) => void;
+}
+
+interface LengthEditor {
+  text: string;
+  /** Why the last typed text was clamped or discarded. */
+  correctionMessage: string | undefined;
+  changeText: (text: string) => void;
+  commitText: () => void;
+  applyStep: StepHandler;
+}
+
+interface TypingRun {
+  editId: string;
+  text: string;
+  initialMm: number;
+  appliedMm: number;
+}
+
+let editCount = 0;
+
+function createEditId(): string {
+  editCount += 1;
+  return `length-edit-${editCount}`;
+}
+
+export function useLengthEditor({
+  valueMm,
+  stepMm,
+  onChange,
+  ...limits
+}: LengthEditorOptions): LengthEditor {
+  const haptics = useHaptics();
+  const [typingRun, setTypingRun] = useState<TypingRun | null>(null);
+  const [correction, setCorrection] = useState<{ message: string; valueMm: number } | null>(null);
+  const [hold] = useState({ editId: '' });
+
+  function applyValue(nextMm: number, editId: string): void {
+    if (nextMm !== valueMm) {
+      onChange(nextMm, editId);
+    }
+  }
+
+  /** Inches are rounded for display, so reading unchanged text back could alter the length. */
+  function readText(text: string, initialMm: number): ReturnType<typeof readLengthInput> {
+    return text.trim() === formatLengthNumber(initialMm, limits.unit)
+      ? { status: 'valid', valueMm: initialMm }
+      : readLengthInput(text, limits);
+  }
+
+  function changeText(text: string): void {
+    const { editId, initialMm } = typingRun ?? { editId: createEditId(), initialMm: valueMm };
+    const reading = readText(text, initialMm);
+    const appliedMm = reading.status === 'valid' ? reading.valueMm : valueMm;
+    setTypingRun({ editId, text, initialMm, appliedMm });
+    setCorrection(null);
+    applyValue(appliedMm, editId);
+  }
+
+  const commitText = useStableCallback(() => {
+    if (!typingRun) {
+      return;
+    }
+    setTypingRun(null);
+    const reading = readText(typingRun.text, typingRun.initialMm);
+    if (reading.status !== 'valid') {
+      const correctedMm = reading.status === 'clamped' ? reading.valueMm : typingRun.initialMm;
+      setCorrection({ message: reading.message, valueMm: correctedMm });
+      haptics.triggerLightImpact();
+      applyValue(correctedMm, typingRun.editId);
+    }
+  });
+
+  const applyStep = useStableCallback<Parameters<StepHandler>, void>(
+    ({ direction, stepCount, repeatIndex }) => {
+      if (repeatIndex === 0) {
+        hold.editId = createEditId();
+      }
+      const nextMm = stepLength(valueMm, direction, stepMm * stepCount, limits);
+      if (nextMm === limits.minMm || nextMm === limits.maxMm) {
+        haptics.triggerLightImpact();
+      }
+      setTypingRun(null);
+      applyValue(nextMm, hold.editId);
+    },
+  );
+
+  // A change from elsewhere, such as undo or a preset, replaces the typed text and its message.
+  const discardStaleState = useStableCallback((currentMm: number) => {
+    if (typingRun && typingRun.appliedMm !== currentMm) {
+      setTypingRun(null);
+    }
+    if (correction && correction.valueMm !== currentMm) {
+      setCorrection(null);
+    }
+  });
+  useEffect(() => discardStaleState(valueMm), [discardStaleState, valueMm]);
+
+  // Unmounting fires no blur, and would leave 999 applied where 9999 was typed.
+  useEffect(() => commitText, [commitText]);
+
+  return {
+    text: typingRun?.text ?? formatLengthNumber(valueMm, limits.unit),
+    correctionMessage: correction?.message,
+    changeText,
+    commitText,
+    applyStep,
+  };
+}
