@@ -4,8 +4,9 @@ from datetime import timedelta
 from pathlib import Path
 
 import environ
+import sentry_sdk
 
-from core.error_reporting import configure_sentry
+from core.error_reporting import build_sentry_options
 
 env = environ.Env()
 
@@ -76,6 +77,7 @@ SPECTACULAR_SETTINGS = {
     "DESCRIPTION": "Serves the stone collection and emails drawings and quotes.",
     "VERSION": "1.0.0",
     "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
 }
 
 # Email
@@ -101,13 +103,28 @@ SEND_RECOVERY_INTERVAL = timedelta(seconds=env.int("SEND_RECOVERY_INTERVAL_SECON
 # Celery
 
 CELERY_BROKER_URL = env.str("REDIS_URL")
-# Without socket timeouts, a frozen Redis blocks the request that publishes a task.
-CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_timeout": 2, "socket_connect_timeout": 2}
+# With no timeouts or with retries, a frozen Redis blocks the request that publishes a task.
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "socket_timeout": 2,
+    "socket_connect_timeout": 2,
+    "max_retries": 0,
+}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+CELERY_BEAT_SCHEDULE = {
+    "recover-sends": {
+        "task": "email_delivery.tasks.recover_sends_task",
+        "schedule": SEND_RECOVERY_INTERVAL,
+        "options": {"expires": SEND_RECOVERY_INTERVAL.total_seconds()},
+    },
+    "purge-sends": {
+        "task": "email_delivery.tasks.purge_sends_task",
+        "schedule": timedelta(hours=1),
+    },
+}
 
 # Logs and error reports
 
@@ -125,4 +142,4 @@ LOGGING = {
 }
 
 if sentry_dsn := env.str("SENTRY_DSN", default=""):
-    configure_sentry(sentry_dsn)
+    sentry_sdk.init(sentry_dsn, **build_sentry_options())

@@ -2,7 +2,7 @@ from django.urls import include, path
 
 urlpatterns = [
     path("", include("core.urls")),
-    path("", include("collection.urls")),
+    path("collection/", include("collection.urls")),
     path("", include("email_delivery.urls")),
 ]
 

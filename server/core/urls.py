@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from core.views import HealthView, MediaView
+
+urlpatterns = [
+    path("health", HealthView.as_view()),
+    path("media/<path:path>", MediaView.as_view()),
+]

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from email_delivery.views import SendStatusView, SendView
+
+urlpatterns = [
+    path("send", SendView.as_view()),
+    path("send/<uuid:id>", SendStatusView.as_view()),
+]

@@ -1,9 +1,7 @@
 """The production settings, with dev/server.env for each variable that is not exported."""
 
-from pathlib import Path
+from local_stack.stack import load_development_variables
 
-import environ
-
-environ.Env.read_env(Path(__file__).resolve().parents[2] / "dev" / "server.env")
+load_development_variables()
 
 from config.settings import *  # noqa: E402, F403

@@ -1,0 +1,1 @@
+"""Real server processes on loopback, for the tests, the fault run and the benchmark."""

@@ -1,0 +1,50 @@
+import asyncio
+from email import message_from_bytes, policy
+from email.message import EmailMessage
+
+from aiosmtpd.controller import Controller
+from aiosmtpd.smtp import SMTP, Envelope, Session
+
+from local_stack.processes import LOOPBACK, find_free_port
+
+OK = "250 OK"
+
+
+class RecordingSmtpServer:
+    """Keeps accepted messages in memory. Its replies can be set, and it can be restarted."""
+
+    def __init__(self, delay_seconds: float = 0) -> None:
+        self.port = find_free_port()
+        self.delay_seconds = delay_seconds
+        self.recipient_replies: dict[str, str] = {}
+        self.data_reply = OK
+        self.messages: list[EmailMessage] = []
+        self.envelope_recipients: list[str] = []
+        self.controller: Controller | None = None
+
+    def start(self) -> None:
+        self.controller = Controller(
+            self, LOOPBACK, self.port, server_hostname="localhost", ready_timeout=30
+        )
+        self.controller.start()
+
+    def stop(self) -> None:
+        if self.controller:
+            self.controller.stop()
+            self.controller = None
+
+    async def handle_RCPT(  # noqa: N802
+        self, server: SMTP, session: Session, envelope: Envelope, address: str, options: list[str]
+    ) -> str:
+        reply = self.recipient_replies.get(address, OK)
+        if reply == OK:
+            envelope.rcpt_tos.append(address)
+        return reply
+
+    async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:  # noqa: N802
+        assert envelope.original_content is not None
+        await asyncio.sleep(self.delay_seconds)
+        if self.data_reply == OK:
+            self.messages.append(message_from_bytes(envelope.original_content, policy=policy.SMTP))
+            self.envelope_recipients += envelope.rcpt_tos
+        return self.data_reply
