@@ -29,17 +29,17 @@ def render_cloud(rng: Generator, colors: Sequence[str], size_px: int = 384) -> P
 
 
 def render_fleck(rng: Generator, colors: Sequence[str]) -> Pixels:
-    layers = [ChipLayer(1100, 0.4, 1.2, 0.2, True), ChipLayer(110, 1.2, 2.6, 0.4)]
+    layers = [ChipLayer(1500, 0.5, 1.5, 0.25, True), ChipLayer(220, 1.5, 3.1, 0.45)]
     return draw_chips(rng, create_matrix(rng, 384, colors[0], 1.2), colors[1:], layers)
 
 
 def render_sand(rng: Generator, colors: Sequence[str]) -> Pixels:
-    layers = [ChipLayer(9000, 0.4, 1.3, 0.25, True), ChipLayer(420, 1.2, 2.1, 0.5, True)]
+    layers = [ChipLayer(9000, 0.6, 1.7, 0.3, True), ChipLayer(800, 1.5, 2.6, 0.6, True)]
     return draw_chips(rng, create_matrix(rng, 384, colors[0], 2.5), colors[1:], layers)
 
 
 def render_grit(rng: Generator, colors: Sequence[str]) -> Pixels:
-    layers = [ChipLayer(1100, 1.8, 4.6, 0.3), ChipLayer(5000, 0.5, 1.6, 0.3, True)]
+    layers = [ChipLayer(1300, 2, 5.6, 0.35), ChipLayer(5000, 0.5, 1.6, 0.3, True)]
     return draw_chips(rng, create_matrix(rng, 384, colors[0], 2.5), colors[1:], layers)
 
 

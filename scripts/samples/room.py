@@ -28,7 +28,7 @@ FLOOR_SHAPE = (FLOOR_SIZE_PX, FLOOR_SIZE_PX)
 CABINET_SHAPE = (720, 496)
 STACKED_GRID = TileGrid(16, 4)
 ZELLIGE_GRID = TileGrid(12, 12)
-FLOOR_MARBLE_STYLE = MarbleStyle(12, 300, 2.2, 0.3, 30, 0.8, 0.4)
+FLOOR_MARBLE_STYLE = MarbleStyle(2, 5, 30, 3, 0.45, 0.7)
 
 RENDERERS: dict[str, Callable[[Generator], Pixels]] = {
     "wall-sage-tile": lambda rng: render_glazed_tiles(

@@ -36,7 +36,7 @@ PATTERNS = {
     "bold-marble": Pattern(partial(marble.render_marble, style=marble.BOLD_STYLE), 1700, 70_000),
     "fine-marble": Pattern(partial(marble.render_marble, style=marble.FINE_STYLE), 1700, 70_000),
     "soft-marble": Pattern(partial(marble.render_marble, style=marble.SOFT_STYLE), 1700, 70_000),
-    "web-marble": Pattern(partial(marble.render_marble, style=marble.WEB_STYLE), 1700, 80_000),
+    "web-marble": Pattern(marble.render_breccia, 1700, 80_000),
     "strata": Pattern(marble.render_strata, 1700, 60_000),
 }
 

@@ -30,8 +30,8 @@ def trace_vein(
     step_count = int(length_px / STEP_PX)
     headings = (
         angle_radians
-        + 0.3 * create_noise_curve(rng, step_count, 700, 1.5)
-        + 0.42 * create_noise_curve(rng, step_count, 70, 1.1)
+        + 0.2 * create_noise_curve(rng, step_count, 700, 1.5)
+        + 0.42 * create_noise_curve(rng, step_count, 45, 1.1)
     )
     progress = np.linspace(0, 1, step_count)
     taper = np.minimum(progress * 12, 1) * np.minimum((1 - progress) * 3, 1)
@@ -43,27 +43,54 @@ def trace_vein(
     )
 
 
-def trace_veins(
-    rng: Generator,
-    shape: Shape,
-    count: int,
-    length_px: float,
-    angle_radians: float,
-    spread_radians: float,
-) -> list[Vein]:
-    """Return `count` veins whose starts are spread evenly, so that no region is left bare."""
-    # The R2 low-discrepancy sequence.
-    starts = (rng.random(2) + np.arange(count)[:, None] * [0.7549, 0.5698]) % 1
+def trace_hairlines(rng: Generator, shape: Shape, count: int, angle_radians: float) -> list[Vein]:
     return [
         trace_vein(
             rng,
             (x * shape[1], y * shape[0]),
-            rng.normal(angle_radians, spread_radians) + np.pi * rng.integers(2),
-            length_px * rng.uniform(0.6, 1.3),
-            rng.uniform(0.6, 1.1),
+            rng.normal(angle_radians, 0.5),
+            rng.uniform(120, 340),
+            rng.uniform(0.4, 1.1),
         )
-        for x, y in starts
+        for x, y in rng.random((count, 2))
     ]
+
+
+def trace_trunks(rng: Generator, shape: Shape, count: int, slope_sign: int) -> list[Vein]:
+    """Return evenly spaced diagonal veins that end where they start once the slab is tiled."""
+    height, width = shape
+    step_count = int(np.hypot(width, height) * 1.5 / STEP_PX)
+    progress = np.arange(step_count) / step_count
+    offset = rng.random()
+
+    def create_deviation() -> Field:
+        bends = create_noise_curve(rng, step_count, 1500, 2.2)
+        return 19 * bends + 5 * create_noise_curve(rng, step_count, 330, 1.45)
+
+    return [
+        Vein(
+            x=progress * width + create_deviation(),
+            y=(slope_sign * progress + offset + index / count) * height + create_deviation(),
+            strength=0.62
+            * 0.8**index
+            * np.exp(0.5 * create_noise_curve(rng, step_count, 700, 1.4)),
+        )
+        for index in range(count)
+    ]
+
+
+def calculate_fracture_distance(rng: Generator, shape: Shape, fragment_count: int) -> Field:
+    """Return roughly each pixel's distance to the border of its fragment, a Voronoi cell."""
+    height, width = shape
+    nearest: Field = np.full(shape, np.inf)
+    second_nearest = nearest
+    for x, y in rng.random((fragment_count, 2)):
+        offset_x = (np.arange(width) - x * width) % width - width / 2
+        offset_y = (np.arange(height) - y * height) % height - height / 2
+        distance = np.sqrt(0.4 * offset_x[None, :] ** 2 + offset_y[:, None] ** 2)
+        second_nearest = np.minimum(second_nearest, np.maximum(nearest, distance))
+        nearest = np.minimum(nearest, distance)
+    return second_nearest - nearest
 
 
 def trace_branches(rng: Generator, parents: list[Vein], count_per_parent: int) -> list[Vein]:
@@ -75,9 +102,9 @@ def trace_branches(rng: Generator, parents: list[Vein], count_per_parent: int) -
                 trace_vein(
                     rng,
                     (parent.x[index], parent.y[index]),
-                    heading + rng.choice([-1, 1]) * rng.uniform(0.25, 1) + np.pi * rng.integers(2),
-                    len(parent.x) * STEP_PX * rng.uniform(0.12, 0.42),
-                    min(parent.strength[index], 1) * rng.uniform(0.35, 0.7),
+                    heading + rng.choice([-1, 1]) * rng.uniform(0.2, 0.8) + np.pi * rng.integers(2),
+                    rng.uniform(140, 520),
+                    min(parent.strength[index], 1) * rng.uniform(0.5, 0.95),
                 )
             )
     return branches

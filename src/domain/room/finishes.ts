@@ -37,39 +37,39 @@ function createFloorFinish(
   return { ...createWallFinish(id, name, colorHex), kind: 'floor', jointSpacingMm };
 }
 
-export const DEFAULT_WALL_FINISH = createWallFinish('wall-sage-tile', 'Sage tile', '#a9b8a5');
+export const DEFAULT_WALL_FINISH = createWallFinish('wall-sage-tile', 'Sage tile', '#aab9a7');
 
 export const WALL_FINISHES: readonly Finish[] = [
   DEFAULT_WALL_FINISH,
-  createWallFinish('wall-cream-plaster', 'Cream plaster', '#e6dcc9'),
-  createWallFinish('wall-blush-tile', 'Blush tile', '#dfb8a5'),
-  createWallFinish('wall-white-subway', 'White subway', '#ecebe6'),
-  createWallFinish('wall-ivory-zellige', 'Ivory zellige', '#e4dccb'),
-  createWallFinish('wall-ocean-zellige', 'Ocean zellige', '#3f6672'),
-  createWallFinish('wall-marble-tile', 'Marble tile', '#e6e5e2'),
-  createWallFinish('wall-charcoal-tile', 'Charcoal tile', '#45474a'),
-  createWallFinish('wall-clay-plaster', 'Clay plaster', '#bd8a6e'),
-  createWallFinish('wall-oak-slats', 'Oak slats', '#a9825a'),
-  createWallFinish('wall-forest-paneling', 'Forest panelling', '#35504a'),
+  createWallFinish('wall-cream-plaster', 'Cream plaster', '#e6dcca'),
+  createWallFinish('wall-blush-tile', 'Blush tile', '#deb7a4'),
+  createWallFinish('wall-white-subway', 'White subway', '#ebeae5'),
+  createWallFinish('wall-ivory-zellige', 'Ivory zellige', '#e2d9c7'),
+  createWallFinish('wall-ocean-zellige', 'Ocean zellige', '#3f6470'),
+  createWallFinish('wall-marble-tile', 'Marble tile', '#e5e4e0'),
+  createWallFinish('wall-charcoal-tile', 'Charcoal tile', '#47484c'),
+  createWallFinish('wall-clay-plaster', 'Clay plaster', '#be8b70'),
+  createWallFinish('wall-oak-slats', 'Oak slats', '#a6845e'),
+  createWallFinish('wall-forest-paneling', 'Forest panelling', '#36514a'),
   { ...createWallFinish('wall-chalk-paint', 'Chalk paint', '#e9e6df'), textureUrl: null },
 ];
 
 export const DEFAULT_FLOOR_FINISH = createFloorFinish(
   'floor-greige-stone',
   'Greige stone',
-  '#c5b9a8',
+  '#c5b9a9',
   { across: 600, along: 600 },
 );
 
 export const FLOOR_FINISHES: readonly Finish[] = [
   DEFAULT_FLOOR_FINISH,
-  createFloorFinish('floor-grey-terrazzo', 'Grey terrazzo', '#bfbfbc', { across: 600, along: 600 }),
-  createFloorFinish('floor-white-marble', 'White marble', '#e4e3e0', { across: 600, along: 600 }),
-  createFloorFinish('floor-travertine', 'Travertine', '#d6c3a3', { across: 800, along: 400 }),
-  createFloorFinish('floor-oak-plank', 'Oak plank', '#bb9669', { across: 200, along: 1200 }),
-  createFloorFinish('floor-terracotta', 'Terracotta', '#b5714f', { across: 300, along: 300 }),
-  createFloorFinish('floor-concrete', 'Concrete', '#9c9b97', null),
-  createFloorFinish('floor-dark-slate', 'Dark slate', '#44474a', { across: 600, along: 300 }),
+  createFloorFinish('floor-grey-terrazzo', 'Grey terrazzo', '#bfc0bb', { across: 600, along: 600 }),
+  createFloorFinish('floor-white-marble', 'White marble', '#e1e1de', { across: 600, along: 600 }),
+  createFloorFinish('floor-travertine', 'Travertine', '#d6c4a5', { across: 800, along: 400 }),
+  createFloorFinish('floor-oak-plank', 'Oak plank', '#be996d', { across: 200, along: 1200 }),
+  createFloorFinish('floor-terracotta', 'Terracotta', '#b57250', { across: 300, along: 300 }),
+  createFloorFinish('floor-concrete', 'Concrete', '#9d9c98', null),
+  createFloorFinish('floor-dark-slate', 'Dark slate', '#424649', { across: 600, along: 300 }),
 ];
 
 /** Returns the finish with `id`, or the default of `kind` when this release has no such finish. */
