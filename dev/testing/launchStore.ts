@@ -1,0 +1,29 @@
+import { createAppStore, type AppStore } from '../../src/store/createAppStore';
+import { connectivityChanged } from '../../src/store/deviceSlice';
+import { launchApp } from '../../src/store/launch/launchApp';
+import { createFakeServices, type FakeServices } from '../fakes';
+import { createStorageEntries, type StoredData } from '../fixtures/storageEntries';
+
+export interface LaunchOptions extends StoredData {
+  isOnline?: boolean;
+  storageEntries?: Record<string, string>;
+  /** Used in place of the other options, for example after `services.restart()`. */
+  services?: FakeServices;
+}
+
+export function createLaunchServices(options: LaunchOptions): FakeServices {
+  const storageEntries = { ...createStorageEntries(options), ...options.storageEntries };
+  return options.services ?? createFakeServices({ isOnline: options.isOnline, storageEntries });
+}
+
+/** Launches the real store without screens. Jest's timers are fake. */
+export async function launchStore(
+  options: LaunchOptions = {},
+): Promise<{ store: AppStore; services: FakeServices }> {
+  const services = createLaunchServices(options);
+  const store = createAppStore(services);
+  void store.dispatch(launchApp());
+  services.connectivity.subscribe(isOnline => store.dispatch(connectivityChanged(isOnline)));
+  await jest.advanceTimersByTimeAsync(100);
+  return { store, services };
+}

@@ -1,0 +1,6 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+export function DesignerScreen(_props: StaticScreenProps<{ projectId: string }>): ReactNode {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { StartListening } from '../listeners';
+
+export function startCollectionListeners(_startListening: StartListening): void {}

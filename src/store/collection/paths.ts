@@ -1,0 +1,3 @@
+export function getCollectionImagePath(version: number, imageUrl: string): string {
+  return `collections/${version}/images/${imageUrl.slice(imageUrl.lastIndexOf('/') + 1)}`;
+}

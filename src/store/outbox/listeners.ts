@@ -1,0 +1,3 @@
+import type { StartListening } from '../listeners';
+
+export function startOutbox(_startListening: StartListening): void {}

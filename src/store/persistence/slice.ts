@@ -1,0 +1,36 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { UnreadableReason } from '../../domain/storedRecord';
+import type { RecordKind } from './recordTable';
+
+export interface UnreadableRecord {
+  kind: RecordKind;
+  id: string;
+  reason: UnreadableReason;
+}
+
+export const persistenceSlice = createSlice({
+  name: 'persistence',
+  initialState: { hasWriteFailure: false, unreadableRecords: [] as UnreadableRecord[] },
+  reducers: {
+    writeFailed(state) {
+      state.hasWriteFailure = true;
+    },
+    writeRecovered(state) {
+      state.hasWriteFailure = false;
+    },
+    unreadableRecordFound(state, { payload }: PayloadAction<UnreadableRecord>) {
+      if (
+        !state.unreadableRecords.some(({ kind, id }) => kind === payload.kind && id === payload.id)
+      ) {
+        state.unreadableRecords.push(payload);
+      }
+    },
+  },
+  selectors: {
+    selectHasWriteFailure: state => state.hasWriteFailure,
+    selectUnreadableRecords: state => state.unreadableRecords,
+  },
+});
+
+export const { writeFailed, writeRecovered, unreadableRecordFound } = persistenceSlice.actions;
+export const { selectHasWriteFailure, selectUnreadableRecords } = persistenceSlice.selectors;
