@@ -23,9 +23,10 @@ function restrictImports(files, patterns) {
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['build/', 'server/', 'android/', 'ios/'],
+  ignorePatterns: ['build/', 'server/', 'android/', 'ios/', 'generatedTypes.ts'],
   rules: { 'no-void': ['error', { allowAsStatement: true }] },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     restrictImports(['src/**'], []),
     restrictImports(['src/screens/**'], ['**/services/phone/**']),
     restrictImports(

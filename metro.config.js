@@ -1,3 +1,13 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const projectRootPattern = __dirname.replace(/[^\w]/g, '\\$&');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines these values, so a transform cached with other values must not be reused.
+  cacheVersion: JSON.stringify([process.env.VANITONE_API_URL, process.env.VANITONE_SENTRY_DSN]),
+  resolver: {
+    // Neither directory has app code, and watching server/.venv slows Metro's start.
+    blockList: new RegExp(`^${projectRootPattern}\\${path.sep}(build|server)\\${path.sep}`),
+  },
+});

@@ -86,7 +86,9 @@ export function createFakeEndpoint(
   }
 
   async function acceptSend(request: Request): Promise<Response> {
-    const { pdf, ...textFields } = Object.fromEntries(await request.formData());
+    // React Native's global type for FormData is not iterable; Node's and the browser's class is.
+    const form = (await request.formData()) as unknown as Iterable<[string, string | Blob]>;
+    const { pdf, ...textFields } = Object.fromEntries(form);
     const fields = textFields as Record<string, string>;
     const id = fields.id!;
     const pdfText = await (pdf as Blob).text();
