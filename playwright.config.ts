@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromiumPath } from './dev/chromium';
+import { findChromiumPath } from './dev/chromium.mts';
 import { DEVICES } from './e2e/support/preview';
 
 export default defineConfig({

@@ -1,7 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
-import { createPrintPlugin } from './dev/preview/printPlugin';
-import { createWorkletsPlugin } from './dev/preview/workletsPlugin';
+import { createPrintPlugin } from './dev/preview/printPlugin.mts';
+import { createWorkletsPlugin } from './dev/preview/workletsPlugin.mts';
 
 // Libraries ship their own `.web.*` files for react-native-web. The app has none.
 const baseExtensions = ['.mjs', '.js', '.ts', '.tsx', '.jsx', '.json'];

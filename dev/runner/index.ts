@@ -1,5 +1,5 @@
 import concurrently from 'concurrently';
-import { findChromiumPath } from '../chromium';
+import { findChromiumPath } from '../chromium.mts';
 import { isPortOpen, waitForPort } from './ports';
 import {
   exitWithMessage,

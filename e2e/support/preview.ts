@@ -1,6 +1,6 @@
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 
-export { launchChromium } from '../../dev/chromium';
+export { launchChromium } from '../../dev/chromium.mts';
 
 export const DEVICES = {
   smallPhone: { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 0 } },

@@ -3,7 +3,7 @@ import { json } from 'node:stream/consumers';
 import type { Browser } from '@playwright/test';
 import type { Plugin, PreviewServer, ViteDevServer } from 'vite';
 import type { PdfRequest } from '../../src/services/types';
-import { launchChromium } from '../chromium';
+import { launchChromium } from '../chromium.mts';
 
 const POINTS_PER_INCH = 72;
 
