@@ -1,0 +1,1 @@
+"""Generators of the files that the app ships."""

@@ -1,0 +1,1 @@
+"""Draws the app icon and the launch screens' logo."""
