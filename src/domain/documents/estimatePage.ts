@@ -1,0 +1,157 @@
+import type { Collection } from '../collection';
+import { formatDate, type DateInput } from '../dates';
+import {
+  createPicture,
+  getBottom,
+  layoutLines,
+  layoutParagraph,
+  layoutTable,
+  mergePictures,
+  movePicture,
+  stackPictures,
+  findFittingLayout,
+  type TableCell,
+} from '../drawing';
+import { formatSize, type DisplayUnit } from '../length';
+import { formatMoney } from '../money';
+import {
+  calculateClientEstimate,
+  CHARGE_LABELS,
+  describeCharge,
+  formatQuantity,
+  type PricingSettings,
+} from '../pricing';
+import type { Project } from '../project';
+import type { PaperSize } from '../settings';
+import { createSvgNode, type SvgPicture } from '../svg';
+import {
+  formatPageNumber,
+  getPrintableBox,
+  insetBox,
+  placePicture,
+  PRINT_COLORS,
+  type PrintPage,
+} from './page';
+import { layoutTitle } from './title';
+
+export interface EstimatePageOptions {
+  project: Project;
+  collection: Collection;
+  pricing: PricingSettings;
+  displayUnit: DisplayUnit;
+  paperSize: PaperSize;
+  date: DateInput;
+  pageNumber: number;
+  pageCount: number;
+}
+
+const { ink, secondaryInk, accent, accentMuted, warning, rule } = PRINT_COLORS;
+const PRICE_COLUMN_WIDTH_PT = 300;
+const AMOUNT_COLUMN_WIDTH_PT = 120;
+const TOTAL_HEIGHT_PT = 44;
+const TOTAL_FONT_SIZES = [20, 16, 12];
+const GAP_PT = 24;
+
+function layoutTotal(totalText: string): SvgPicture {
+  const box = { x: 0, y: 0, width: PRICE_COLUMN_WIDTH_PT, height: TOTAL_HEIGHT_PT };
+  const label = layoutLines(['Total'], { size: 11, color: ink, font: 'bold' });
+  const amount = findFittingLayout(
+    TOTAL_FONT_SIZES,
+    size =>
+      layoutLines(
+        [totalText],
+        { size, color: ink, font: 'display' },
+        { x: box.width - 12, align: 'end' },
+      ),
+    ({ viewBox }) => viewBox.x > label.viewBox.width + GAP_PT,
+  );
+  const centerVertically = (picture: SvgPicture, x: number): SvgPicture =>
+    movePicture(picture, x, (box.height - picture.viewBox.height) / 2);
+  return mergePictures([
+    createPicture(box, [createSvgNode('rect', { ...box, rx: 3, fill: accentMuted })]),
+    centerVertically(label, 12),
+    centerVertically(amount, amount.viewBox.x),
+  ]);
+}
+
+function layoutPrices(options: EstimatePageOptions): SvgPicture {
+  const { project, collection, pricing, displayUnit } = options;
+  const { lines, total } = calculateClientEstimate(project, collection, pricing);
+  const amountStyle = { size: 10.5, color: ink };
+  const detailStyle = { size: 8.5, color: secondaryInk };
+  const rows = lines.map(({ kind, quantity, amount }): TableCell[] => [
+    [
+      { text: CHARGE_LABELS[kind], style: amountStyle },
+      {
+        text: describeCharge(kind, project, collection, displayUnit),
+        style: detailStyle,
+        maxLineCount: 3,
+      },
+    ],
+    [
+      { text: formatMoney(amount, pricing.currency), style: amountStyle },
+      { text: formatQuantity(kind, quantity), style: detailStyle },
+    ],
+  ]);
+  const table = layoutTable(rows, {
+    columns: [
+      { width: PRICE_COLUMN_WIDTH_PT - AMOUNT_COLUMN_WIDTH_PT },
+      { width: AMOUNT_COLUMN_WIDTH_PT, align: 'end' },
+    ],
+    rowPadding: 8,
+    ruleColor: rule,
+  });
+  const maxWidth = PRICE_COLUMN_WIDTH_PT;
+  const sampleNote = layoutLines(['Sample prices'], { size: 10, color: warning, font: 'bold' });
+  return stackPictures(
+    [
+      layoutLines([`ESTIMATE · ${pricing.currency}`], { size: 8.5, color: ink, font: 'bold' }),
+      table,
+      layoutTotal(formatMoney(total, pricing.currency)),
+      ...(collection.isSample ? [sampleNote] : []),
+      layoutParagraph(
+        'This is a preliminary estimate. The final price follows a site measurement.',
+        detailStyle,
+        { maxWidth },
+      ),
+    ],
+    8,
+  );
+}
+
+/** A picture of the design beside the client's prices, which have the coefficient folded in. */
+export function buildEstimatePage(options: EstimatePageOptions): PrintPage {
+  const { project, collection, displayUnit, date, pageNumber, pageCount } = options;
+  const area = insetBox(getPrintableBox(options.paperSize), 16);
+  const right = area.x + area.width;
+  const size = formatSize([project.lengthMm, project.depthMm, project.thicknessMm], displayUnit);
+  const title = movePicture(
+    layoutTitle(project.name, [`Vanity countertop · ${size} · ${formatDate(date)}`], area.width),
+    area.x,
+    area.y,
+  );
+  const footerY = area.y + area.height - 14;
+  const pictureY = getBottom(title) + 16;
+  const pictureBox = {
+    x: area.x,
+    y: pictureY,
+    width: area.width - PRICE_COLUMN_WIDTH_PT - GAP_PT,
+    height: footerY - pictureY - 16,
+  };
+  const scene = createPicture(pictureBox);
+  return [
+    title,
+    placePicture(scene, pictureBox, 'scene'),
+    movePicture(layoutPrices(options), right - PRICE_COLUMN_WIDTH_PT, pictureY),
+    layoutLines(
+      ['Vanitone'],
+      { size: 13, color: accent, font: 'display' },
+      { x: area.x, y: footerY },
+    ),
+    layoutLines(
+      [formatPageNumber(pageNumber, pageCount)],
+      { size: 8, color: secondaryInk },
+      { x: right, y: footerY + 5, align: 'end' },
+    ),
+  ].flatMap(picture => picture.nodes);
+}

@@ -1,0 +1,7 @@
+export * from './documentHtml';
+export * from './drawingPage';
+export * from './fileName';
+export * from './page';
+export * from './projectDocument';
+export { serializeSvg } from './serializeSvg';
+export * from './title';

@@ -1,0 +1,23 @@
+import { formatLengthValue, type DisplayUnit } from '../length';
+
+/** `['1219']`, or in inches `['48"', '[1219]']`. Several lengths are joined as a size. */
+export function listDimensionTexts(lengthsMm: readonly number[], unit: DisplayUnit): string[] {
+  const formatIn = (textUnit: DisplayUnit): string =>
+    lengthsMm.map(lengthMm => formatLengthValue(lengthMm, textUnit)).join(' × ');
+  return unit === 'mm' ? [formatIn('mm')] : [formatIn('in'), `[${formatIn('mm')}]`];
+}
+
+/** `1219`, or in inches `48" [1219]`. */
+export function formatDimension(lengthMm: number, unit: DisplayUnit): string {
+  return formatDimensions([lengthMm], unit);
+}
+
+/** `456 × 300`, or in inches `18" × 12" [457 × 305]`. */
+export function formatDimensions(lengthsMm: readonly number[], unit: DisplayUnit): string {
+  return listDimensionTexts(lengthsMm, unit).join(' ');
+}
+
+export const UNIT_NOTES: Record<DisplayUnit, string> = {
+  mm: 'Dimensions in mm.',
+  in: 'Inches are rounded to 1/16; [mm] govern.',
+};

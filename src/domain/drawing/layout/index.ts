@@ -1,0 +1,4 @@
+export * from './pictures';
+export * from './table';
+export * from './text';
+export * from './textMetrics';

@@ -1,0 +1,4 @@
+export * from './errors';
+export * from './projectDocument';
+export * from './renderDocumentPdf';
+export * from './shareFiles';
