@@ -78,7 +78,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  regular: { minHeight: sizes.button, paddingHorizontal: spacing.lg, borderRadius: radii.button },
+  regular: { minHeight: sizes.button, paddingHorizontal: 14, borderRadius: radii.button },
   compact: { paddingHorizontal: spacing.lg, borderRadius: radii.pill },
   plain: { gap: 6 },
   primary: { backgroundColor: colors.accent },

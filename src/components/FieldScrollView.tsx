@@ -6,11 +6,13 @@ import {
   type ReactElement,
   type RefObject,
 } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { spacing } from './theme';
 import { useStableCallback } from './useStableCallback';
 
-const FocusedFieldContext = createContext<(field: View | null) => void>(() => {});
+type FieldRef = RefObject<View | null>;
+
+const FieldFocusContext = createContext<(fieldRef: FieldRef, isFocused: boolean) => void>(() => {});
 
 type FieldScrollViewProps = Pick<ScrollViewProps, 'children' | 'style' | 'contentContainerStyle'>;
 
@@ -19,17 +21,22 @@ type FieldScrollViewProps = Pick<ScrollViewProps, 'children' | 'style' | 'conten
  * shrinks the surrounding `KeyboardAvoidingArea`. `KeyboardAwareScrollView` tracks only the caret,
  * and assumes that its own frame stays still, which a sheet's does not.
  */
-export function FieldScrollView({ children, ...scrollProps }: FieldScrollViewProps): ReactElement {
+export function FieldScrollView({
+  children,
+  style,
+  contentContainerStyle,
+}: FieldScrollViewProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const focusedFieldRef = useRef<View>(null);
+  const focusedField = useRef<FieldRef>(null);
   const viewport = useRef({ top: 0, height: 0 }).current;
 
   function revealFocusedField(): void {
-    if (!contentRef.current) {
+    const fieldView = focusedField.current?.current;
+    if (!fieldView || !contentRef.current) {
       return;
     }
-    focusedFieldRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+    fieldView.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const minOffset = top + height + spacing.md - viewport.height;
       const offset = Math.max(0, minOffset, Math.min(viewport.top, top - spacing.md));
       if (viewport.height > 0 && offset !== viewport.top) {
@@ -38,16 +45,20 @@ export function FieldScrollView({ children, ...scrollProps }: FieldScrollViewPro
     });
   }
 
-  const setFocusedField = useStableCallback((field: View | null) => {
-    focusedFieldRef.current = field;
-    revealFocusedField();
+  const trackFocus = useStableCallback((fieldRef: FieldRef, isFocused: boolean) => {
+    if (isFocused) {
+      focusedField.current = fieldRef;
+      revealFocusedField();
+    } else if (focusedField.current === fieldRef) {
+      focusedField.current = null;
+    }
   });
 
   return (
     <ScrollView
-      {...scrollProps}
+      style={style}
+      contentContainerStyle={styles.content}
       ref={scrollRef}
-      innerViewRef={contentRef as RefObject<View>}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={event => {
@@ -59,14 +70,18 @@ export function FieldScrollView({ children, ...scrollProps }: FieldScrollViewPro
       }}
       onContentSizeChange={revealFocusedField}
     >
-      <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+      <View ref={contentRef} collapsable={false} style={contentContainerStyle}>
+        <FieldFocusContext value={trackFocus}>{children}</FieldFocusContext>
+      </View>
     </ScrollView>
   );
 }
 
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+
 interface FieldFocus {
   /** Attach to the view that holds the field's label, input and message. */
-  fieldRef: RefObject<View | null>;
+  fieldRef: FieldRef;
   isFocused: boolean;
   setFocused: (isFocused: boolean) => void;
 }
@@ -75,10 +90,10 @@ interface FieldFocus {
 export function useFieldFocus(): FieldFocus {
   const fieldRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const setFocusedField = useContext(FocusedFieldContext);
+  const trackFocus = useContext(FieldFocusContext);
   function setFocused(nextIsFocused: boolean): void {
     setIsFocused(nextIsFocused);
-    setFocusedField(nextIsFocused ? fieldRef.current : null);
+    trackFocus(fieldRef, nextIsFocused);
   }
   return { fieldRef, isFocused, setFocused };
 }

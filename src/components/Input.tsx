@@ -1,5 +1,5 @@
 import { useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { createThemedStyles, fonts, useTheme } from './theme';
 
 export interface InputProps extends TextInputProps {
@@ -26,7 +26,10 @@ export function Input({ value, onChangeText, style, ...inputProps }: InputProps)
         onChangeText(text);
       }}
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.accent}
+      // Android paints the selection in this exact colour, which would hide the text if opaque.
+      selectionColor={Platform.OS === 'android' ? `${colors.accent}4D` : colors.accent}
+      selectionHandleColor={colors.accent}
+      cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}
       style={[styles.input, style]}
@@ -39,8 +42,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   input: {
     minWidth: 0,
     padding: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     fontFamily: fonts.regular,
     fontSize: 16,
     color: colors.textPrimary,

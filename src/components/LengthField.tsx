@@ -61,7 +61,7 @@ export const LengthField = memo(function SteppedLengthField({
   const rangeText = formatLengthRange(minMm, maxMm, unit);
   const visibleMessage = editor.correctionMessage ?? message;
   return (
-    <View ref={fieldRef} style={[styles.field, style]}>
+    <View ref={fieldRef} collapsable={false} style={[styles.field, style]}>
       <View style={styles[layout]}>
         <FieldLabel label={label} hint={hint ?? rangeText} layout={layout} />
         <StepperInput

@@ -9,6 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useToastClearance } from './ToastProvider';
 
 interface OverlayHost {
   setLayer(layerId: string, content: ReactNode): void;
@@ -23,6 +24,7 @@ const OverlayHostContext = createContext<OverlayHost | null>(null);
  */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
   const [layers, setLayers] = useState<ReadonlyMap<string, ReactNode>>(new Map());
+  useToastClearance(layers.size > 0);
   const host = useMemo<OverlayHost>(
     () => ({
       setLayer: (layerId, content) => setLayers(current => new Map(current).set(layerId, content)),

@@ -74,7 +74,7 @@ export function QuantityStepper({
   });
 
   return (
-    <View ref={fieldRef} style={[styles.field, style]}>
+    <View ref={fieldRef} collapsable={false} style={[styles.field, style]}>
       <StepperInput
         label={label}
         value={typingRun?.text ?? String(value)}

@@ -31,7 +31,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             disabled={option.disabled}
             onPress={() => !isSelected && onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, options.length === 2 && styles.halfTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
@@ -65,6 +65,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: sizes.touchTarget,
     padding: TRACK_INSET,
   },
+  halfTarget: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

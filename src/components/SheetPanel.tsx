@@ -76,44 +76,48 @@ export function SheetPanel({
       ]}
     >
       <Animated.View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onClose}
         exiting={SLIDE_OUT}
-        style={[
-          styles.panel,
-          isCentered ? styles.centeredPanel : { paddingBottom: insets.bottom },
-          !scrollable && styles.fullHeight,
-          panelPosition,
-        ]}
+        style={[styles.frame, isCentered && styles.centeredFrame, !scrollable && styles.fullHeight]}
       >
-        <GestureDetector gesture={dragGesture}>
-          <View collapsable={false}>
-            <View style={styles.grabber} />
-            <View style={styles.header}>
-              <View style={styles.titles}>
-                <Text role="heading" variant="title" numberOfLines={2}>
-                  {title}
-                </Text>
-                {!!subtitle && (
-                  <Text variant="caption" tone="secondary">
-                    {subtitle}
+        <Animated.View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            isCentered ? styles.centeredPanel : { paddingBottom: insets.bottom },
+            !scrollable && styles.fullHeight,
+            panelPosition,
+          ]}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false}>
+              <View style={styles.grabber} />
+              <View style={styles.header}>
+                <View style={styles.titles}>
+                  <Text role="heading" variant="title" numberOfLines={2}>
+                    {title}
                   </Text>
-                )}
+                  {!!subtitle && (
+                    <Text variant="caption" tone="secondary">
+                      {subtitle}
+                    </Text>
+                  )}
+                </View>
+                <IconButton icon={X} label="Close" tone="secondary" onPress={onClose} />
               </View>
-              <IconButton icon={X} label="Close" tone="secondary" onPress={onClose} />
             </View>
-          </View>
-        </GestureDetector>
-        {scrollable ? (
-          <FieldScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
-            {children}
-          </FieldScrollView>
-        ) : (
-          <View style={styles.fullHeight}>{children}</View>
-        )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+          </GestureDetector>
+          {scrollable ? (
+            <FieldScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+              {children}
+            </FieldScrollView>
+          ) : (
+            <View style={styles.fullHeight}>{children}</View>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
       </Animated.View>
     </KeyboardAvoidingArea>
   );
@@ -128,13 +132,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
+    boxShadow: `0 0 0 1px ${colors.border}`,
   },
-  centeredPanel: {
-    width: CENTERED_PANEL_WIDTH,
-    maxHeight: 760,
-    marginBottom: spacing.xl,
-    borderRadius: radii.sheet,
-  },
+  centeredPanel: { borderRadius: radii.sheet },
+  frame: { flexShrink: 1 },
+  centeredFrame: { width: CENTERED_PANEL_WIDTH, maxHeight: 760, marginBottom: spacing.xl },
   fullHeight: { flex: 1 },
   grabber: {
     width: 36,

@@ -71,7 +71,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   button: {
     width: sizes.touchTarget,
     minWidth: sizes.touchTarget - 2 * HIT_SLOP,
-    flexShrink: 1,
+    // Shrinks to its minimum before the number beside it does.
+    flexShrink: 100,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',

@@ -14,10 +14,12 @@ import { Text } from './Text';
 import { fonts, sizes } from './theme';
 
 const FONT_SIZE = 17;
+const LONG_TEXT_FONT_SIZE = 15;
+const LONG_TEXT_LENGTH = 7;
 const MAX_FONT_SCALE = 1.4;
-const DIGIT_WIDTH_EM = 0.66;
-const PUNCTUATION_WIDTH_EM = 0.36;
-const CARET_WIDTH = 3;
+const WIDE_CHARACTER_WIDTH_EM = 0.66;
+const NARROW_CHARACTER_WIDTH_EM = 0.4;
+const CARET_WIDTH = 4;
 
 interface StepperInputProps extends Pick<
   InputProps,
@@ -39,11 +41,14 @@ interface StepperInputProps extends Pick<
 }
 
 /** An input does not size itself to its text, and the number must stay centred with its unit. */
-function estimateInputWidth(text: string): number {
-  const digitCount = text.replace(/[ /.,]/g, '').length;
+function calculateInputSize(text: string): { width: number; fontSize: number } {
+  const fontSize = text.length < LONG_TEXT_LENGTH ? FONT_SIZE : LONG_TEXT_FONT_SIZE;
+  const wideCharacterCount = text.replace(/[1 /.,]/g, '').length;
   const widthEm =
-    Math.max(1, digitCount) * DIGIT_WIDTH_EM + (text.length - digitCount) * PUNCTUATION_WIDTH_EM;
-  return widthEm * FONT_SIZE * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE) + CARET_WIDTH;
+    wideCharacterCount * WIDE_CHARACTER_WIDTH_EM +
+    (text.length - wideCharacterCount) * NARROW_CHARACTER_WIDTH_EM;
+  const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+  return { fontSize, width: widthEm * fontSize * fontScale + CARET_WIDTH };
 }
 
 /** A typed number between a minus and a plus button. */
@@ -75,7 +80,7 @@ export function StepperInput({
           selectTextOnFocus
           maxLength={16}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.input, { width: estimateInputWidth(inputProps.value) }]}
+          style={[styles.input, calculateInputSize(inputProps.value)]}
         />
         {!!suffix && (
           <Text
@@ -97,7 +102,7 @@ export function StepperInput({
 const styles = StyleSheet.create({
   value: {
     flexGrow: 1,
-    maxWidth: '72%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -107,7 +112,6 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: sizes.touchTarget,
     fontFamily: fonts.semibold,
-    fontSize: FONT_SIZE,
     textAlign: 'center',
   },
   suffix: { paddingTop: 3 },

@@ -57,7 +57,7 @@ export function TextField({
   const { fieldRef, isFocused, setFocused } = useFieldFocus();
   const characterCount = [...inputProps.value].length;
   return (
-    <View ref={fieldRef} style={[styles.field, style]}>
+    <View ref={fieldRef} collapsable={false} style={[styles.field, style]}>
       <View style={styles.labelRow}>
         <Text variant="captionStrong" tone="secondary" style={styles.label}>
           {label}

@@ -37,6 +37,14 @@ interface ToastControls {
 
 const ToastContext = createContext<ToastControls | null>(null);
 
+const OverlayStateContext = createContext<(isOverlayOpen: boolean) => void>(() => {});
+
+/** Moves toasts to the top of the screen while they would cover a sheet's controls. */
+export function useToastClearance(isOverlayOpen: boolean): void {
+  const setIsOverlayOpen = useContext(OverlayStateContext);
+  useEffect(() => setIsOverlayOpen(isOverlayOpen), [isOverlayOpen, setIsOverlayOpen]);
+}
+
 export function useToast(): ToastControls {
   const controls = useContext(ToastContext);
   if (!controls) {
@@ -47,6 +55,7 @@ export function useToast(): ToastControls {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [isOverlayOpen, setIsOverlayOpen] = useState(false);
   const controls = useMemo<ToastControls>(
     () => ({ showToast: (message, action) => setToast({ message, action }) }),
     [],
@@ -61,22 +70,26 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   }, [toast]);
   return (
     <ToastContext value={controls}>
-      {children}
-      {toast && <ToastView {...toast} onDismiss={() => setToast(null)} />}
+      <OverlayStateContext value={setIsOverlayOpen}>{children}</OverlayStateContext>
+      {toast && <ToastView {...toast} isAtTop={isOverlayOpen} onDismiss={() => setToast(null)} />}
     </ToastContext>
   );
 }
 
-function ToastView({
-  message,
-  action,
-  onDismiss,
-}: Toast & { onDismiss: () => void }): ReactElement {
+interface ToastViewProps extends Toast {
+  isAtTop: boolean;
+  onDismiss: () => void;
+}
+
+function ToastView({ isAtTop, message, action, onDismiss }: ToastViewProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const position = isAtTop
+    ? { top: insets.top + spacing.sm }
+    : { bottom: insets.bottom + BOTTOM_BAR_CLEARANCE };
   useAnnouncement(message);
   return (
-    <KeyboardStickyView style={[styles.area, { bottom: insets.bottom + BOTTOM_BAR_CLEARANCE }]}>
+    <KeyboardStickyView enabled={!isAtTop} style={[styles.area, position]}>
       <View style={[styles.toast, !action && styles.passiveToast]}>
         <Text role="status" variant="bodyMedium" tone="inverse" style={styles.message}>
           {message}

@@ -5,15 +5,13 @@ import type { ArtworkProps } from './palette';
 export function VanityArtwork({ palette }: ArtworkProps): ReactElement {
   return (
     <>
-      <Circle
-        cx={110}
-        cy={46}
-        r={26}
+      <Path
+        d="M84 68V42a26 26 0 0 1 52 0v26z"
         fill={palette.paper}
         stroke={palette.brass}
         strokeWidth={2.5}
       />
-      <Path d="M95 48l17-18M102 56l21-22" stroke={palette.shade} strokeWidth={3} />
+      <Path d="M94 48l17-18M100 57l22-23" stroke={palette.shade} strokeWidth={3} />
       <Rect x={52} y={116} width={116} height={38} rx={3} fill={palette.wood} />
       <Path d="M110 118v36" stroke="#000000" strokeOpacity={0.25} />
       <Path d="M72 131h18M130 131h18" stroke={palette.paper} strokeWidth={2.5} />
@@ -24,7 +22,7 @@ export function VanityArtwork({ palette }: ArtworkProps): ReactElement {
         stroke={palette.onAccent}
         strokeOpacity={0.4}
       />
-      <Path d="M110 94V82a6 6 0 0 1 12 0v2" stroke={palette.brass} strokeWidth={3} />
+      <Path d="M104 94V83a5.5 5.5 0 0 1 11 0v2" stroke={palette.brass} strokeWidth={3} />
       <Path d="M88 94c1 10 9 14 22 14s21-4 22-14z" fill={palette.paper} />
       <Ellipse
         cx={110}

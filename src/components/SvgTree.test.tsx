@@ -1,0 +1,45 @@
+import { render, screen } from '@testing-library/react-native';
+import { Svg } from 'react-native-svg';
+import { createSvgNode, type SvgNode } from '../domain/svg';
+import { ImageUriProvider } from './ImageUriProvider';
+import { SvgTree } from './SvgTree';
+
+const IMAGE_NODE = createSvgNode('image', { href: '/media/s101.png', width: 10, height: 10 });
+
+function Picture({
+  nodes,
+  resolveUri = String,
+}: {
+  nodes: SvgNode[];
+  resolveUri?: (reference: string) => string;
+}) {
+  return (
+    <ImageUriProvider value={resolveUri}>
+      <Svg>
+        <SvgTree nodes={nodes} />
+      </Svg>
+    </ImageUriProvider>
+  );
+}
+
+function getNativeProps(componentName: string) {
+  return screen.root.find(element => element.type === componentName).props;
+}
+
+test('resolves an image reference to a device URI', () => {
+  render(<Picture nodes={[IMAGE_NODE]} resolveUri={reference => `file://${reference}`} />);
+  expect(getNativeProps('RNSVGImage').src.uri).toBe('file:///media/s101.png');
+});
+
+test('passes gradient stops to the native gradient', () => {
+  const stops = [0, 1].map(offset => createSvgNode('stop', { offset, stopColor: '#FFFFFF' }));
+  render(<Picture nodes={[createSvgNode('linearGradient', { id: 'light' }, stops)]} />);
+  expect(getNativeProps('RNSVGLinearGradient').gradient).toEqual([0, -1, 1, -1]);
+});
+
+test('does not render a node again while it keeps its identity', () => {
+  const resolveUri = jest.fn(String);
+  render(<Picture nodes={[IMAGE_NODE]} resolveUri={resolveUri} />);
+  screen.rerender(<Picture nodes={[IMAGE_NODE, createSvgNode('rect')]} resolveUri={resolveUri} />);
+  expect(resolveUri).toHaveBeenCalledTimes(1);
+});
