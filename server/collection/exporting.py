@@ -5,7 +5,7 @@ from django.core.files.storage import default_storage
 
 from collection.errors import CollectionError
 from collection.models import CollectionVersion
-from collection.records import IMAGE_DIRECTORY, RECORD_KINDS, hash_content, list_image_urls
+from collection.records import IMAGE_DIRECTORY, hash_content, list_image_urls
 from collection.serializers import ManifestSerializer
 
 
@@ -17,7 +17,7 @@ def export_collection(output_directory: Path, version: int | None = None) -> Col
     )
     bundle = {
         "manifest": ManifestSerializer(collection_version).data,
-        **{kind: collection_version.records[kind] for kind in RECORD_KINDS},
+        **collection_version.records,
         "imageFileNames": image_file_names,
     }
     bundle_text = json.dumps(bundle, ensure_ascii=False, indent=2)

@@ -12,7 +12,7 @@ from collection.source.columns import HeaderMatcher
 from collection.source.csv_file import read_csv_table
 from collection.source.files import read_text_file
 from collection.source.images import ImageDirectory
-from collection.source.record_reader import RecordReader
+from collection.source.record_reader import RecordReader, unify_group_spellings
 from collection.source.table import Row, Table
 from collection.source.workbook import read_sheet_table
 
@@ -46,6 +46,7 @@ def read_source(source_directory: Path) -> Source:
             source.errors += [message for message in error.messages if message not in source.errors]
         else:
             add_records(source, kind, table, read_record)
+    unify_group_spellings(source.records["shades"])
     source.image_files = [image.file for image in images.images_by_path.values()]
     return source
 

@@ -5,7 +5,7 @@ import unicodedata
 from decimal import ROUND_HALF_UP, Decimal
 
 from collection.errors import InvalidValueError
-from collection.source.cells import CellValue, parse_text
+from collection.source.cells import CellValue, clean_text, parse_text
 
 MAX_PRICE = Decimal("99999999.99")
 CURRENCY_SYMBOLS = {
@@ -17,7 +17,13 @@ CURRENCY_SYMBOLS = {
     "RUB": "₽",
 }
 MM_PER_INCH = Decimal("25.4")
-MM_PER_UNIT = {"mm": 1, "cm": 10, "m": 1000, "in": MM_PER_INCH, '"': MM_PER_INCH}
+MM_PER_UNIT: dict[str, int | Decimal] = {
+    "mm": 1,
+    "cm": 10,
+    "m": 1000,
+    "in": MM_PER_INCH,
+    '"': MM_PER_INCH,
+}
 
 PLAIN_NUMBER = re.compile(r"(?=.*\d)(?P<whole>\d*)(?:[.,](?P<decimals>\d*))?")
 # Groups of two digits are the Indian form, 1,20,000.
@@ -28,6 +34,8 @@ GROUPED_NUMBER = re.compile(
 ONE_SEPARATOR_THREE_DIGITS = re.compile(r"(?P<whole>\d*)[.,]\d{3}")
 LENGTH_WITH_UNIT = re.compile(r"(?P<number>.+?) ?(?P<unit>mm|cm|m|in|\")?")
 INCH_FRACTION = re.compile(r"(?:(?P<whole>\d+)[ -])?(?P<numerator>\d+)/(?P<denominator>[1-9]\d*)")
+SCIENTIFIC_NOTATION = re.compile(r"[\d.,]+e[+-]?\d+", re.IGNORECASE)
+VULGAR_FRACTION = re.compile("[¼-¾⅐-⅞]")
 TYPOGRAPHIC_MARKS = str.maketrans("’‘”“″\u2044", '\'\'"""/')
 
 
@@ -87,15 +95,18 @@ def parse_length_text(text: str) -> Decimal:
 
 def normalize_length_text(text: str) -> str:
     # The space keeps 22½ from becoming 221/2.
-    text = re.sub(r"(?<=\d)(?=[¼-¾⅐-⅞])", " ", text.translate(TYPOGRAPHIC_MARKS))
-    text = re.sub(
-        "[¼-¾⅐-⅞]", lambda fraction: unicodedata.normalize("NFKC", fraction[0]), text.lower()
-    )
-    return re.sub(r"(inch|inches|in\.|'')$", "in", text.translate(TYPOGRAPHIC_MARKS))
+    text = VULGAR_FRACTION.sub(lambda match: f" {unicodedata.normalize('NFKC', match[0])}", text)
+    text = clean_text(text).lower().translate(TYPOGRAPHIC_MARKS)
+    return re.sub(r"(inch|inches|in\.|'')$", "in", text)
 
 
 def parse_number(text: str, *, is_lone_separator_grouping: bool) -> Decimal | None:
     """Read an unsigned number. The flag decides whether 1,200 is 1200 or 1.2."""
+    if SCIENTIFIC_NOTATION.fullmatch(text):
+        raise InvalidValueError(
+            f'"{text}" is in scientific notation, which may have lost digits. Format the column '
+            "as a plain number."
+        )
     grouped, plain = GROUPED_NUMBER.fullmatch(text), PLAIN_NUMBER.fullmatch(text)
     match = (grouped or plain) if is_lone_separator_grouping else (plain or grouped)
     if match is None:

@@ -1,6 +1,8 @@
 """The rules of a shade, a sink model and an edge profile, applied to one row."""
 
 import re
+import unicodedata
+from collections import Counter
 from dataclasses import dataclass
 
 from collection.records import EDGE_SHAPES, SINK_MOUNTS, SINK_SHAPES, Record
@@ -98,6 +100,20 @@ class RecordReader:
     def read_image_url(self, row: Row) -> str | None:
         image = row.read_value("image", self.images.load_image, is_required=False)
         return image.file.url if image else None
+
+
+def unify_group_spellings(shades: list[Record]) -> None:
+    """Give "Veined" and "veined" their most common spelling, so that the app shows one filter."""
+    spellings_by_key: dict[str, str] = {}
+    for group, _ in Counter(str(shade["group"]) for shade in shades).most_common():
+        spellings_by_key.setdefault(build_group_key(group), group)
+    for shade in shades:
+        shade["group"] = spellings_by_key[build_group_key(str(shade["group"]))]
+
+
+def build_group_key(group: str) -> str:
+    # normalize_keyword would merge the groups "A" and "A+".
+    return unicodedata.normalize("NFKC", group).casefold().removesuffix(".")
 
 
 def read_common_fields(row: Row) -> Record:

@@ -7,7 +7,8 @@ from xml.etree.ElementTree import ParseError
 from zipfile import BadZipFile
 
 from openpyxl import Workbook, load_workbook
-from openpyxl.cell.read_only import ReadOnlyCell
+from openpyxl.cell import Cell as SheetCell
+from openpyxl.cell import MergedCell
 
 from collection.errors import CollectionError
 from collection.records import RecordKind
@@ -52,14 +53,16 @@ def find_sheet_name(workbook: Workbook, path: Path, kind: RecordKind) -> str:
     return names[0]
 
 
-def iterate_rows(workbook: Workbook, sheet_name: str) -> Iterator[tuple[ReadOnlyCell, ...]]:
+def iterate_rows(
+    workbook: Workbook, sheet_name: str
+) -> Iterator[tuple[SheetCell | MergedCell, ...]]:
     sheet = workbook[sheet_name]
     # Some programs save wrong dimensions, which would hide the rows beyond them.
     sheet.reset_dimensions()
     return sheet.iter_rows()
 
 
-def convert_cell(result_cell: ReadOnlyCell, formula_cell: ReadOnlyCell) -> Cell:
+def convert_cell(result_cell: SheetCell | MergedCell, formula_cell: SheetCell | MergedCell) -> Cell:
     value = result_cell.value
     if value is None:
         # The data type "str" marks a formula whose result is empty text.
@@ -69,6 +72,11 @@ def convert_cell(result_cell: ReadOnlyCell, formula_cell: ReadOnlyCell) -> Cell:
                 "save it."
             )
         return ""
+    # Libraries that cannot calculate, such as XlsxWriter, save 0 as the result of every formula.
+    if formula_cell.data_type == "f" and value == 0:
+        return UnreadableCell(
+            "the formula's saved result is 0. Recalculate the workbook, or type 0 if it is meant."
+        )
     if result_cell.data_type == "e":
         return UnreadableCell(f"the cell holds the error {value}.")
     if isinstance(value, str):

@@ -46,7 +46,7 @@ def test_reads_a_price_as_people_type_it(text, expected_price):
         ("-5", "not a price"),
         ("1,2,3", "not a price"),
         ("12 50", "not a price"),
-        ("1.2E+03", "not a price"),
+        ("1.2E+03", "scientific notation"),
         ("$", "not a price"),
         ("on request", "not a price"),
     ],

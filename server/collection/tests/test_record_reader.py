@@ -28,6 +28,15 @@ def test_reads_a_shade_with_its_derived_fields(source):
     ]
 
 
+def test_gives_a_group_its_most_common_spelling(source):
+    groups = ["veined", "Veined", "Veined", "VEINED."]
+    source.write_csv(
+        "shades", [build_shade_row(number, group=group) for number, group in enumerate(groups)]
+    )
+
+    assert {shade["group"] for shade in source.read_records()["shades"]} == {"Veined"}
+
+
 def test_reads_a_sink(source):
     assert source.read_records()["sinks"] == [
         {**build_sink_row(), "mounts": ["under"], "imageUrl": None, "active": True}

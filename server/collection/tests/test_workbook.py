@@ -52,6 +52,15 @@ def test_reads_the_saved_result_of_a_formula_without_binary_rounding_error(sourc
     assert source.read_records()["shades"][0]["basePricePerM2"] == 5350
 
 
+def test_refuses_a_formula_whose_saved_result_is_zero(source):
+    source.replace_csv_with_workbook(build_shade_row(basePricePerM2="=5000*1.07"))
+    save_formula_result(source.path / "prices.xlsx", "0")
+
+    [error] = source.read_errors()
+
+    assert error.startswith(f"{PRICE_LOCATION}: the formula's saved result is 0")
+
+
 def test_treats_a_formula_that_gives_empty_text_as_an_empty_cell(source):
     source.replace_csv_with_workbook(build_shade_row(textureWidthMm='=""'))
     save_formula_result(source.path / "prices.xlsx", "", data_type="str")
