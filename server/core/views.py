@@ -53,7 +53,7 @@ class MediaView(APIView):
     def get(self, request: Request, path: str) -> HttpResponseBase:
         """Returns a published record file or image. The content at a path never changes."""
         try:
-            response = serve(request._request, path, document_root=settings.MEDIA_ROOT)
+            response = serve(request._request, path, document_root=str(settings.MEDIA_ROOT))
         except (SuspiciousFileOperation, OSError, ValueError) as error:
             # The path leaves MEDIA_ROOT, is too long for the file system or holds a NUL.
             raise Http404 from error

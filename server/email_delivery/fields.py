@@ -23,8 +23,9 @@ class EmailAddressField(serializers.EmailField):
 
     def __init__(self, *, message: str, **kwargs: Any) -> None:
         error_keys = ["required", "blank", "invalid", "max_length"]
-        error_messages = dict.fromkeys(error_keys, message)
-        super().__init__(max_length=254, error_messages={**error_messages}, **kwargs)
+        super().__init__(
+            max_length=254, error_messages=dict.fromkeys(error_keys, message), **kwargs
+        )
 
     def to_internal_value(self, data: Any) -> str:
         address = super().to_internal_value(data)
@@ -50,7 +51,7 @@ class SingleLineTextField(MultilineTextField):
 class RequiredBooleanField(serializers.BooleanField):
     """DRF reads a missing multipart boolean as an unticked checkbox; this field reports it."""
 
-    default_empty_html = serializers.empty  # type: ignore[assignment]
+    default_empty_html = serializers.empty
 
 
 class PdfField(serializers.FileField):

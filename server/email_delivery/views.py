@@ -2,7 +2,6 @@ from uuid import UUID
 
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import OpenApiParameter, extend_schema
-from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.throttling import BaseThrottle
@@ -12,6 +11,7 @@ from core.errors import ErrorResponseSerializer
 from email_delivery.errors import LengthRequiredError, PdfTooLargeError
 from email_delivery.fields import MAX_PDF_BYTES
 from email_delivery.models import EmailSend
+from email_delivery.parsers import StrictMultiPartParser
 from email_delivery.serializers import SendAcceptedSerializer, SendSerializer, SendStatusSerializer
 from email_delivery.submission import submit_send
 
@@ -36,7 +36,7 @@ def check_content_length(content_length: str) -> None:
 
 
 class SendView(APIView):
-    parser_classes = [MultiPartParser]
+    parser_classes = [StrictMultiPartParser]
 
     @extend_schema(
         operation_id="submitSend",

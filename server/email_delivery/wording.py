@@ -17,7 +17,7 @@ NEXT_STEPS: dict[str, dict[str, str]] = {
         ),
     },
     DocumentKind.QUOTE: {
-        Role.CUSTOMER: "Please check the items and quantities, and note the date it is valid until.",
+        Role.CUSTOMER: "Please check the items and quantities, and note the quote's expiry date.",
         Role.DESIGNER: "Please check the items and quantities against your design for the project.",
         Role.MANUFACTURER: (
             "Please review the items and quantities, and confirm them with the sender before "

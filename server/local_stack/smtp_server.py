@@ -1,4 +1,5 @@
 import asyncio
+import logging
 from email import message_from_bytes, policy
 from email.message import EmailMessage
 
@@ -8,6 +9,9 @@ from aiosmtpd.smtp import SMTP, Envelope, Session
 from local_stack.processes import LOOPBACK, find_free_port
 
 OK = "250 OK"
+
+# aiosmtpd logs each command, which would put recipients in the log of the process under test.
+logging.getLogger("mail.log").setLevel(logging.ERROR)
 
 
 class RecordingSmtpServer:

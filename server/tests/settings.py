@@ -5,3 +5,6 @@ from local_stack.stack import load_development_variables
 load_development_variables()
 
 from config.settings import *  # noqa: E402, F403
+
+# Keeps test tasks from a development worker. Tests that need a broker use the `stack` fixture.
+CELERY_TASK_ALWAYS_EAGER = True
