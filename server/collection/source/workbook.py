@@ -17,6 +17,18 @@ from collection.source.columns import HeaderMatcher
 from collection.source.files import check_file_size
 from collection.source.table import Table, read_table
 
+# openpyxl has no exception of its own: those of zipfile and of the XML parser pass through it.
+DAMAGED_WORKBOOK_ERRORS = (
+    BadZipFile,
+    EOFError,
+    KeyError,
+    NotImplementedError,
+    OSError,
+    ParseError,
+    ValueError,
+    zlib.error,
+)
+
 
 def read_sheet_table(path: Path, kind: RecordKind, matcher: HeaderMatcher) -> Table:
     return read_table(f"{path.name}, sheet {kind}", read_sheet_rows(path, kind), matcher)
@@ -36,7 +48,7 @@ def read_sheet_rows(path: Path, kind: RecordKind) -> Iterator[list[Cell]]:
                 iterate_rows(results, sheet_name), iterate_rows(formulas, sheet_name), strict=True
             ):
                 yield list(map(convert_cell, result_row, formula_row))
-    except (BadZipFile, zlib.error, KeyError, ParseError, ValueError) as error:
+    except DAMAGED_WORKBOOK_ERRORS as error:
         raise CollectionError(
             f"{path.name}: not a readable XLSX workbook ({error}). Save it as .xlsx, without a "
             "password."
