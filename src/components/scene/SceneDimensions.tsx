@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import type { CollectionRecords } from '../../domain/collection';
+import { formatLength, formatLengthValue, type DisplayUnit } from '../../domain/length';
+import type { Project } from '../../domain/project';
+import { clampToRange } from '../../domain/range';
+import {
+  getLengthDimension,
+  isViewportShort,
+  listSinkOffsetDimensions,
+  type Camera,
+  type SceneFocus,
+  type Viewport,
+} from '../../domain/scene';
+import { DimensionLine } from './DimensionLine';
+
+/** The least distance from a label's centre to a side of the scene. */
+const LABEL_MARGIN = 36;
+
+interface SceneDimensionsProps {
+  project: Project;
+  collection: CollectionRecords;
+  displayUnit: DisplayUnit;
+  focus: SceneFocus;
+  camera: Camera;
+  viewport: Viewport;
+}
+
+export function SceneDimensions({
+  project,
+  collection,
+  displayUnit,
+  focus,
+  camera,
+  viewport,
+}: SceneDimensionsProps): ReactNode {
+  if (focus === 'size') {
+    const dimension = getLengthDimension(project, !isViewportShort(viewport));
+    return (
+      <DimensionLine
+        dimension={dimension}
+        camera={camera}
+        label={formatLength(dimension.valueMm, displayUnit)}
+      />
+    );
+  }
+  if (focus !== 'sink') {
+    return null;
+  }
+  const labelRange = { min: LABEL_MARGIN, max: viewport.width - LABEL_MARGIN };
+  return listSinkOffsetDimensions(project, collection).map((dimension, index) => {
+    const centerX = ((dimension.left + dimension.right) / 2) * camera.scale + camera.x;
+    return (
+      <DimensionLine
+        key={index}
+        dimension={dimension}
+        camera={camera}
+        label={formatLengthValue(dimension.valueMm, displayUnit)}
+        labelShift={clampToRange(centerX, labelRange) - centerX}
+      />
+    );
+  });
+}

@@ -1,0 +1,139 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useSharedValue } from 'react-native-reanimated';
+import type { CollectionRecords } from '../../domain/collection';
+import type { DisplayUnit } from '../../domain/length';
+import type { Project } from '../../domain/project';
+import {
+  buildSceneLayers,
+  cropLayer,
+  describeItem,
+  getDraggedValue,
+  getDragTrack,
+  getFocusCamera,
+  hasTarget,
+  type SceneFocus,
+  type Viewport,
+} from '../../domain/scene';
+import { useStableCallback } from '../useStableCallback';
+import { AdjustableTargets } from './AdjustableTargets';
+import { SceneDimensions } from './SceneDimensions';
+import { SceneLayerView } from './SceneLayerView';
+import { sceneStyles } from './sceneStyles';
+import { SelectionFrame } from './SelectionFrame';
+import { useCameraMotion } from './useCameraMotion';
+import { useSceneGestures, type ActiveDrag } from './useSceneGestures';
+import { useStableValue } from './useStableValue';
+
+const SCREEN_READER_STEP_MM = 25;
+
+export interface SceneContentProps {
+  project: Project;
+  collection: CollectionRecords;
+  displayUnit: DisplayUnit;
+  focus: SceneFocus;
+  selectedItemId: string | null;
+  onSelectItem(itemId: string | null): void;
+  onMoveItem(itemId: string, xMm: number): void;
+  onRemoveItem(itemId: string): void;
+  onMoveSinks(leftOffsetMm: number): void;
+}
+
+export function SceneStage(props: SceneContentProps & { viewport: Viewport }): ReactElement {
+  const { project, collection, displayUnit, focus, selectedItemId, viewport } = props;
+  const camera = useStableValue(getFocusCamera(project, focus, viewport));
+  const {
+    cameraStyle,
+    coveredView: view,
+    rasterScale,
+    isMoving,
+  } = useCameraMotion(camera, viewport);
+  const layers = useStableValue(
+    useMemo(
+      () => buildSceneLayers(project, collection, view).map(layer => cropLayer(layer, view)),
+      [project, collection, view],
+    ),
+  );
+  const dragPositions = useSharedValue<Record<string, number>>({});
+  const [drag, setDrag] = useState<ActiveDrag | null>(null);
+
+  const moveTarget = (itemId: string | null, valueMm: number): void =>
+    itemId === null ? props.onMoveSinks(valueMm) : props.onMoveItem(itemId, valueMm);
+
+  const gesture = useSceneGestures({ project, collection, layers, camera, view }, dragPositions, {
+    onSelectItem: props.onSelectItem,
+    onDragChange: setDrag,
+    onDrop: moveTarget,
+  });
+
+  const handleAction = useStableCallback((itemId: string | null, actionName: string) => {
+    const track = getDragTrack(project, collection, itemId);
+    if (actionName === 'activate') {
+      props.onSelectItem(itemId);
+    } else if (actionName === 'remove' && itemId !== null) {
+      props.onRemoveItem(itemId);
+    } else if (track) {
+      const distanceMm =
+        actionName === 'increment' ? SCREEN_READER_STEP_MM : -SCREEN_READER_STEP_MM;
+      moveTarget(itemId, getDraggedValue(track, distanceMm, SCREEN_READER_STEP_MM / 2));
+    }
+  });
+
+  const selectedItem = project.placedItems.find(item => item.id === selectedItemId);
+  const selectedLayer =
+    selectedItem && layers.filter(hasTarget).find(layer => layer.target.itemId === selectedItem.id);
+  const isDraggingSinks = drag?.itemId === null && focus !== 'overview';
+  // Undoing the camera lets the dimensions be laid out in points and still travel with the scene.
+  const inverseCamera = {
+    transform: [{ scale: 1 / camera.scale }, { translateX: -camera.x }, { translateY: -camera.y }],
+  };
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View style={StyleSheet.absoluteFill}>
+          <Animated.View aria-hidden style={[sceneStyles.plane, cameraStyle]}>
+            {layers.map(layer => (
+              <SceneLayerView
+                key={layer.key}
+                layer={layer}
+                rasterScale={rasterScale}
+                dragPositions={dragPositions}
+              />
+            ))}
+            <View style={[sceneStyles.plane, inverseCamera]}>
+              <SceneDimensions
+                project={drag?.project ?? project}
+                collection={collection}
+                displayUnit={displayUnit}
+                focus={isDraggingSinks ? 'sink' : focus}
+                camera={camera}
+                viewport={viewport}
+              />
+            </View>
+          </Animated.View>
+          <AdjustableTargets
+            project={project}
+            layers={layers}
+            camera={camera}
+            displayUnit={displayUnit}
+            onAction={handleAction}
+          />
+        </View>
+      </GestureDetector>
+      {selectedLayer && !isMoving && (
+        <SelectionFrame
+          key={selectedLayer.key}
+          layer={selectedLayer}
+          name={describeItem(selectedItem)}
+          camera={camera}
+          viewport={viewport}
+          dragPositions={dragPositions}
+          isDragging={drag !== null}
+          onRemove={() => props.onRemoveItem(selectedItem.id)}
+        />
+      )}
+    </>
+  );
+}

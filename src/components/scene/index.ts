@@ -1,0 +1,2 @@
+export { SceneThumbnail } from './SceneThumbnail';
+export { SceneView } from './SceneView';

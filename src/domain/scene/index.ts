@@ -1,0 +1,10 @@
+export * from './boxes';
+export { buildSceneLayers } from './buildSceneLayers';
+export { getCameraView, getFocusCamera, isViewportShort, mapBoxToViewport } from './camera';
+export type { Camera, SceneFocus, Viewport } from './camera';
+export * from './dimensions';
+export * from './interaction';
+export { cropLayer, getParallaxScale, moveBoxWithLayer, paintParts } from './layer';
+export type { SceneLayer, ScenePart } from './layer';
+export type { Parallax } from './projection';
+export { buildInteriorModelPicture, buildScenePicture } from './pictures';
