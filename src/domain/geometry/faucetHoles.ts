@@ -56,3 +56,8 @@ export function buildFaucetHoles(project: Project, sinks: SinkPosition): Hole[] 
   const yMm = project.depthMm - sinks.backDistanceMm + distanceBehindSinkMm;
   return holeXsMm.map(xMm => ({ xMm, yMm, diameterMm: FAUCET_HOLE_DIAMETER_MM }));
 }
+
+/** Returns the distance between the centres of a pattern's outer holes. */
+export function getFaucetHoleSpread(pattern: FaucetHolePattern): number {
+  return 2 * Math.max(0, ...HOLE_OFFSETS_MM[pattern]);
+}

@@ -3,3 +3,4 @@ export * from './constants';
 export * from './parts';
 export { getBodyOutline, getCutoutOutline } from './sinkGroup';
 export * from './types';
+export { getFaucetHoleSpread } from './faucetHoles';

@@ -63,15 +63,28 @@ export function getSinkCenters(layout: SinkLayout, model: SinkModel): number[] {
   );
 }
 
-/** Tells whether `sinkCount` sinks of `model` fit the top at their closest spacing. */
-export function canSinkFit(space: SinkSpace, model: SinkModel, mount: SinkMount): boolean {
-  const closestGroupWidthMm = space.sinkCount * (model.widthMm + SINK_MARGIN_MM) - SINK_MARGIN_MM;
+/** Returns the smallest top that takes `sinkCount` sinks at their closest spacing. */
+export function getMinimumTopSize(
+  model: SinkModel,
+  mount: SinkMount,
+  sinkCount: number,
+): Pick<Project, 'lengthMm' | 'depthMm'> {
   const bodyMarginMm = mount === 'vessel' ? VESSEL_DEPTH_MARGIN_MM : 0;
+  return {
+    lengthMm: sinkCount * (model.widthMm + SINK_MARGIN_MM) + SINK_MARGIN_MM,
+    depthMm: Math.max(
+      model.cutoutDepthMm + 2 * CUTOUT_DEPTH_MARGIN_MM,
+      model.depthMm + 2 * bodyMarginMm,
+    ),
+  };
+}
+
+export function canSinkFit(space: SinkSpace, model: SinkModel, mount: SinkMount): boolean {
+  const minimum = getMinimumTopSize(model, mount, space.sinkCount);
   return (
     model.mounts.includes(mount) &&
-    closestGroupWidthMm <= space.lengthMm - 2 * SINK_MARGIN_MM &&
-    model.cutoutDepthMm <= space.depthMm - 2 * CUTOUT_DEPTH_MARGIN_MM &&
-    model.depthMm <= space.depthMm - 2 * bodyMarginMm
+    space.lengthMm >= minimum.lengthMm &&
+    space.depthMm >= minimum.depthMm
   );
 }
 

@@ -1,11 +1,10 @@
 import { applyProjectEdits, type ProjectEdit } from '../../domain/edits';
-import { selectCollection } from '../collection/selectors';
 import { writeRecentProjectIds } from '../projects/recentIndex';
 import { selectProject } from '../projects/selectors';
 import { projectsSaved } from '../projects/slice';
-import { selectDisplayUnit } from '../settings/selectors';
 import { shadeUsed } from '../settings/slice';
 import type { AppThunk } from '../types';
+import { selectEditContext } from './selectors';
 import {
   designChanged,
   designClosed,
@@ -31,14 +30,22 @@ export function editProject(
     if (!present || !base) {
       return;
     }
-    const context = { collection: selectCollection(state), displayUnit: selectDisplayUnit(state) };
-    const { project, message = null } = applyProjectEdits(base, edits, context);
+    const { project, message = null } = applyProjectEdits(base, edits, selectEditContext(state));
     const isChanged = JSON.stringify(project) !== JSON.stringify(present);
     dispatch(
       isChanged
         ? designChanged({ base, project, editId, message })
         : designMessageChanged({ project, message }),
     );
+  };
+}
+
+export function clearDesignMessage(projectId: string): AppThunk {
+  return (dispatch, getState) => {
+    const session = getState().designer[projectId];
+    if (session?.message) {
+      dispatch(designMessageChanged({ project: session.present, message: null }));
+    }
   };
 }
 
