@@ -1,23 +1,46 @@
-import { collectionSchema } from '../../domain/collection';
+import type { Collection } from '../../domain/collection';
+import type { Services } from '../../services/types';
 import type { AppThunk } from '../types';
-import { getCollectionImagePath } from './paths';
-import { collectionInstalled } from './slice';
+import { BUNDLE_ASSET_PATH, createBundledSource, findBundledVersion } from './bundledSource';
+import { installCollection, removeLeftovers } from './installCollection';
+import { collectionLoaded } from './slice';
+import { readStoredCollection } from './storedCollection';
 
-export function loadCollection(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services: { files } }) => {
-    const bundle = JSON.parse(await files.readAssetText('collection/bundle.json'));
-    const collection = collectionSchema.parse({ ...bundle.manifest, ...bundle });
-    if (!(await files.exists(`collections/${collection.version}`))) {
-      await files.makeDirectory(`collections/${collection.version}/images`);
-      await Promise.all(
-        Object.entries(bundle.imageFileNames).map(([url, name]) =>
-          files.copyAsset(
-            `collection/images/${name}`,
-            getCollectionImagePath(collection.version, url),
-          ),
-        ),
-      );
+async function installBundleIfNewer(
+  services: Services,
+  bundleText: string,
+  stored: Collection | null,
+): Promise<Collection> {
+  if (stored && stored.version >= findBundledVersion(bundleText)) {
+    return stored;
+  }
+  try {
+    return await installCollection(
+      services,
+      createBundledSource(services.files, bundleText),
+      stored,
+    );
+  } catch (error) {
+    if (!stored) {
+      throw error;
     }
-    dispatch(collectionInstalled(collection));
+    // The app opens on the older version, and the next launch tries again.
+    services.errorReporter.reportError(error);
+    return stored;
+  }
+}
+
+/** Loads the higher version of the stored and the bundled collection. */
+export function loadCollection(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    const [stored, bundleText] = await Promise.all([
+      readStoredCollection(services),
+      services.files.readAssetText(BUNDLE_ASSET_PATH),
+    ]);
+    const collection = await installBundleIfNewer(services, bundleText, stored.collection);
+    await removeLeftovers(services.files, collection.version).catch(error =>
+      services.errorReporter.reportError(error),
+    );
+    dispatch(collectionLoaded({ collection, wasRestored: stored.isDamaged }));
   };
 }

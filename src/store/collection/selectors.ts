@@ -1,8 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Collection } from '../../domain/collection';
+import { createShadeIndex, type Collection } from '../../domain/collection';
 import { mergeUserRecords } from '../../domain/settings';
+import { selectIsOnline } from '../deviceSlice';
 import { selectSettings } from '../settings/selectors';
 import type { RootState } from '../types';
+import type { CollectionUpdate } from './slice';
 
 /** The maker's collection as installed, without the user's own records. */
 export function selectInstalledCollection(state: RootState): Collection {
@@ -18,3 +20,26 @@ export const selectCollection = createSelector(
   ],
   mergeUserRecords,
 );
+
+export const selectShadeIndex = createSelector(
+  [(state: RootState) => selectCollection(state).shades],
+  createShadeIndex,
+);
+
+export function selectCollectionUpdate(state: RootState): CollectionUpdate {
+  return state.collection.update;
+}
+
+/** The server's version where it is higher than the installed one, and otherwise null. */
+export function selectAvailableVersion({ collection }: RootState): number | null {
+  return collection.serverVersion > collection.installed.version ? collection.serverVersion : null;
+}
+
+/** True without a connection, and while the server is slow, unreachable or refusing. */
+export function selectIsCollectionOffline(state: RootState): boolean {
+  return !selectIsOnline(state) || state.collection.isServerUnavailable;
+}
+
+export function selectWasCollectionRestored(state: RootState): boolean {
+  return state.collection.wasRestored;
+}

@@ -1,0 +1,24 @@
+import { findRecord, getActiveRecords } from './lookup';
+import type { Shade } from './schema';
+
+export const COMPARED_SHADE_COUNT = { min: 2, max: 4 };
+
+/**
+ * Starts a comparison with the current shade, even a discontinued one, then the active preferred
+ * shades. Where these are too few, the collection's first shades make up the minimum.
+ */
+export function suggestComparedShades(
+  shades: readonly Shade[],
+  currentShadeId: string,
+  preferredShadeIds: readonly string[],
+): Shade[] {
+  const findShades = (ids: readonly string[]): Shade[] =>
+    ids.flatMap(id => findRecord(shades, id) ?? []);
+  const ownShades = new Set([
+    ...findShades([currentShadeId]),
+    ...getActiveRecords(findShades(preferredShadeIds)),
+  ]);
+  return ownShades.size >= COMPARED_SHADE_COUNT.min
+    ? [...ownShades].slice(0, COMPARED_SHADE_COUNT.max)
+    : [...new Set([...ownShades, ...getActiveRecords(shades)])].slice(0, COMPARED_SHADE_COUNT.min);
+}
