@@ -1,0 +1,61 @@
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SearchField } from '../../components/SearchField';
+import { spacing } from '../../components/theme';
+import { searchShades, type ShadeFilter } from '../../domain/collection';
+import { selectShadeIndex } from '../../store/collection/selectors';
+import { useAppSelector } from '../../store/hooks';
+import { selectSettings } from '../../store/settings/selectors';
+import { NoShadesFound } from './NoShadesFound';
+import { ShadeFilterChips } from './ShadeFilterChips';
+import { ShadeGrid, type ShadeGridOptions } from './ShadeGrid';
+
+/** The search field, filter chips and grid of the Catalog, the picker and the comparison. */
+export function ShadeBrowser(gridOptions: ShadeGridOptions): ReactElement {
+  const index = useAppSelector(selectShadeIndex);
+  const favoriteShadeIds = useAppSelector(state => selectSettings(state).favoriteShadeIds);
+  const [typedQuery, setTypedQuery] = useState('');
+  const [filter, setFilter] = useState<ShadeFilter>('all');
+  // Typing never waits for the grid.
+  const query = useDeferredValue(typedQuery.trim());
+
+  const favoriteIds = useMemo(() => new Set(favoriteShadeIds), [favoriteShadeIds]);
+  const shades = useMemo(
+    () => searchShades(index, query, filter, favoriteIds),
+    [index, query, filter, favoriteIds],
+  );
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <SearchField
+          label="Search shades"
+          placeholder="Name or article code"
+          value={typedQuery}
+          onChangeText={setTypedQuery}
+        />
+        <ShadeFilterChips groups={index.groups} filter={filter} onChange={setFilter} />
+      </View>
+      <ShadeGrid
+        {...gridOptions}
+        shades={shades}
+        favoriteIds={favoriteIds}
+        searchKey={JSON.stringify([query, filter])}
+        emptyState={
+          shades.length > 0 ? null : (
+            <NoShadesFound
+              hasQuery={query !== ''}
+              filter={filter}
+              onClearQuery={() => setTypedQuery('')}
+              onClearFilter={() => setFilter('all')}
+            />
+          )
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: 6, paddingHorizontal: spacing.screen, paddingBottom: 2 },
+});

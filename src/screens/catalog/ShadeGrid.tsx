@@ -1,0 +1,93 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { memo, useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { sizes, spacing } from '../../components/theme';
+import type { Shade } from '../../domain/collection';
+import { CELL_GAP, ShadeCell, type ShadeCellRole } from './ShadeCell';
+
+const SIDE_PADDING = spacing.screen - CELL_GAP / 2;
+const MIN_CELL_WIDTH = { phone: 104, tablet: 150 };
+const MIN_COLUMN_COUNT = 2;
+/** Keeping a shade in view would fight the return to the top after each search. */
+const NO_POSITION_KEEPING = { disabled: true };
+
+/** What a screen decides about the cells. Stable values keep them from rendering again. */
+export interface ShadeGridOptions {
+  cellRole: ShadeCellRole;
+  selectedIds?: readonly string[];
+  /** Called only for the cells that are rendered. */
+  formatTotal?: (shade: Shade) => string;
+  onPressShade: (shade: Shade) => void;
+  bottomInset?: number;
+}
+
+interface ShadeGridProps extends ShadeGridOptions {
+  shades: readonly Shade[];
+  favoriteIds: ReadonlySet<string>;
+  /** The grid returns to its top when this changes. */
+  searchKey: string;
+  emptyState: ReactElement | null;
+}
+
+function getColumnCount(gridWidth: number, fontScale: number): number {
+  const cellWidth = MIN_CELL_WIDTH[gridWidth > sizes.maxContentWidth ? 'tablet' : 'phone'];
+  const columnCount = Math.floor((gridWidth - 2 * SIDE_PADDING) / (cellWidth * fontScale));
+  return Math.max(MIN_COLUMN_COUNT, columnCount);
+}
+
+export const ShadeGrid = memo(function VirtualizedShadeGrid({
+  shades,
+  favoriteIds,
+  searchKey,
+  emptyState,
+  cellRole,
+  selectedIds,
+  formatTotal,
+  onPressShade,
+  bottomInset = 0,
+}: ShadeGridProps) {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [gridWidth, setGridWidth] = useState(windowWidth);
+  const listRef = useRef<FlashListRef<Shade>>(null);
+  useLayoutEffect(() => {
+    if (listRef.current?.getAbsoluteLastScrollOffset()) {
+      listRef.current.scrollToTop({ animated: false });
+    }
+  }, [searchKey]);
+
+  const renderShade = useCallback<ListRenderItem<Shade>>(
+    ({ item: shade }) => (
+      <ShadeCell
+        shade={shade}
+        role={cellRole}
+        isSelected={selectedIds?.includes(shade.id) ?? false}
+        isFavorite={favoriteIds.has(shade.id)}
+        totalText={formatTotal?.(shade)}
+        onPress={onPressShade}
+      />
+    ),
+    [cellRole, selectedIds, favoriteIds, formatTotal, onPressShade],
+  );
+
+  return (
+    <View style={styles.grid} onLayout={event => setGridWidth(event.nativeEvent.layout.width)}>
+      <FlashList
+        ref={listRef}
+        data={shades}
+        renderItem={renderShade}
+        keyExtractor={shade => shade.id}
+        numColumns={getColumnCount(gridWidth, fontScale)}
+        maintainVisibleContentPosition={NO_POSITION_KEEPING}
+        ListEmptyComponent={emptyState}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  content: { paddingHorizontal: SIDE_PADDING, paddingTop: spacing.xs },
+});

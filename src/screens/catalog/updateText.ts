@@ -1,0 +1,48 @@
+import {
+  MAX_IMAGE_SIZE_MB,
+  MAX_RECORD_COUNT,
+  type ChangeType,
+  type RecordChange,
+} from '../../domain/collection';
+import type { UpdateFailureReason } from '../../store/collection/slice';
+
+const ASK_THE_MAKER = 'Ask the maker to correct it.';
+
+export const FAILURE_MESSAGES: Record<UpdateFailureReason, string> = {
+  serverUnavailable: 'The server could not be reached. Check your connection and try again.',
+  missingFile: 'Part of the update is missing on the server. Try again later.',
+  invalidData: 'The update arrived damaged. Try again later.',
+  storage: 'The update could not be saved. Free up some storage and try again.',
+  differentCurrency: `The update is priced in another currency. ${ASK_THE_MAKER}`,
+  duplicateIds: `The update lists the same product twice. ${ASK_THE_MAKER}`,
+  nothingActive: `The update has no shade or no edge on sale. ${ASK_THE_MAKER}`,
+  tooManyRecords: `The update has more than ${MAX_RECORD_COUNT} products of one kind. ${ASK_THE_MAKER}`,
+  imageTooLarge: `The update has a picture larger than ${MAX_IMAGE_SIZE_MB} MB. ${ASK_THE_MAKER}`,
+};
+
+const CHANGE_TITLES: [ChangeType, string][] = [
+  ['added', 'New'],
+  ['repriced', 'Repriced'],
+  ['revised', 'Revised'],
+  ['discontinued', 'Discontinued'],
+];
+
+export interface ChangeGroup {
+  title: string;
+  changes: RecordChange[];
+}
+
+export function groupChanges(changes: readonly RecordChange[]): ChangeGroup[] {
+  return CHANGE_TITLES.map(([type, title]) => ({
+    title,
+    changes: changes.filter(change => change.type === type),
+  })).filter(group => group.changes.length > 0);
+}
+
+/** `1 new, 12 repriced, 2 discontinued` */
+export function summarizeChanges(changes: readonly RecordChange[]): string {
+  const counts = groupChanges(changes).map(
+    group => `${group.changes.length} ${group.title.toLowerCase()}`,
+  );
+  return counts.join(', ') || 'No product has changed.';
+}
