@@ -1,4 +1,5 @@
 /* eslint-env jest */
+require('@shopify/flash-list/jestSetup');
 require('react-native-reanimated').setUpTests();
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

@@ -7,12 +7,14 @@ import { relative, resolve } from 'node:path';
 const OUTPUT_DIRECTORY = 'build/bundles';
 const MAX_BYTECODE_BYTES = 10_000_000;
 const API_URL = 'https://api.vanitone.example';
-const ALLOWED_SOURCE_PATTERN = /^(src\/|node_modules\/|index\.js$|app\.json$|__prelude__$)/;
+const ALLOWED_SOURCE_PATTERN =
+  /^(src\/|node_modules\/|index\.js$|app\.json$|__prelude__$|__debugid__$)/;
 
 function buildBundle(platform: string, bundlePath: string): void {
   const options = ['--platform', platform, '--dev', 'false', '--minify', 'false'];
   const outputs = ['--bundle-output', bundlePath, '--sourcemap-output', `${bundlePath}.map`];
-  execFileSync('react-native', ['bundle', '--entry-file', 'index.js', ...options, ...outputs], {
+  const args = ['bundle', '--entry-file', 'index.js', '--assets-dest', OUTPUT_DIRECTORY];
+  execFileSync('react-native', [...args, ...options, ...outputs], {
     env: { ...process.env, VANITONE_API_URL: API_URL },
     stdio: ['ignore', 'ignore', 'inherit'],
   });

@@ -32,6 +32,14 @@ test('replaces an earlier copy of the same name', async () => {
   expect(fileContents.get('/caches/share/Hotel.pdf')).toBe('new');
 });
 
+test('removes the copy of an earlier share', async () => {
+  await sharePdf('First.pdf');
+
+  await sharePdf('Second.pdf');
+
+  expect(fileContents.has('/caches/share/First.pdf')).toBe(false);
+});
+
 test('resolves when the user dismisses the sheet', async () => {
   Share.open.mockImplementation(async ({ failOnCancel = true }) => {
     if (failOnCancel) {

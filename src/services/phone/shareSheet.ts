@@ -8,10 +8,10 @@ const SHARE_DIRECTORY = `${CachesDirectoryPath}/share`;
 
 export const shareSheet: ShareSheet = {
   async shareFile({ path, fileName, mimeType }) {
-    // The copy outlives the sheet, because the receiving app may read it later.
+    // The copy stays until the next share, because the receiving app may read it later.
     const sharedPath = `${SHARE_DIRECTORY}/${fileName.replaceAll('/', '-')}`;
+    await removeIfExists(SHARE_DIRECTORY);
     await mkdir(SHARE_DIRECTORY);
-    await removeIfExists(sharedPath);
     await copyFile(getAbsolutePath(path), sharedPath);
     await Share.open({ url: getFileUri(sharedPath), type: mimeType, failOnCancel: false });
   },
