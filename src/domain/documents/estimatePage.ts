@@ -22,6 +22,7 @@ import {
   type PricingSettings,
 } from '../pricing';
 import type { Project } from '../project';
+import { buildScenePicture } from '../scene';
 import type { PaperSize } from '../settings';
 import { createSvgNode, type SvgPicture } from '../svg';
 import {
@@ -138,7 +139,10 @@ export function buildEstimatePage(options: EstimatePageOptions): PrintPage {
     width: area.width - PRICE_COLUMN_WIDTH_PT - GAP_PT,
     height: footerY - pictureY - 16,
   };
-  const scene = createPicture(pictureBox);
+  const scene = buildScenePicture(project, collection, {
+    aspectRatio: pictureBox.width / pictureBox.height,
+    detail: 'full',
+  });
   return [
     title,
     placePicture(scene, pictureBox, 'scene'),

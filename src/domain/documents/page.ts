@@ -65,3 +65,14 @@ export function placePicture(picture: SvgPicture, box: ViewBox, id: string): Svg
     ],
   };
 }
+
+/** Returns `page` on its white paper, for a preview on screen. */
+export function buildPagePicture(page: PrintPage, paperSize: PaperSize): SvgPicture {
+  const { widthPt, heightPt } = PAPERS[paperSize];
+  const viewBox = { x: 0, y: 0, width: widthPt, height: heightPt };
+  const paper = createSvgNode('rect', { ...viewBox, fill: PRINT_COLORS.paper });
+  return {
+    viewBox,
+    nodes: [paper, createSvgNode('g', { fontFamily: 'Helvetica, sans-serif' }, page)],
+  };
+}

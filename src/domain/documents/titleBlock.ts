@@ -1,18 +1,21 @@
 import type { Shade } from '../collection';
 import { formatDate, type DateInput } from '../dates';
 import {
+  COLUMN_GAP,
   createPicture,
   findFittingLayout,
   getBottom,
   layoutLines,
   layoutParagraph,
-  layoutTable,
+  layoutTableRow,
+  measureTextWidth,
   mergePictures,
   movePicture,
   stackPictures,
   UNIT_NOTES,
   type Drawing,
   type SpecificationRow,
+  type TableCell,
 } from '../drawing';
 import { clampToRange } from '../range';
 import type { PaperSize } from '../settings';
@@ -45,27 +48,25 @@ const TABLE_DENSITIES = [
   { size: 6, rowPadding: 1 },
 ];
 
-export function layoutSpecification(
+function layoutSpecification(
   rows: readonly SpecificationRow[],
   width: number,
   { size, rowPadding }: { size: number; rowPadding: number },
 ): SvgPicture {
-  const secondaryStyle = { size, color: secondaryInk };
-  const labelWidth = size * 5.4;
-  return layoutTable(
-    rows.map(({ label, value, metricValue }) => [
-      [{ text: label, style: secondaryStyle }],
-      [
-        { text: value, style: { size, color: ink, font: 'bold' }, maxLineCount: 6 },
-        ...(metricValue ? [{ text: `[${metricValue}]`, style: { size, color: ink } }] : []),
-      ],
-    ]),
-    {
+  const labelStyle = { size, color: secondaryInk };
+  const rowPictures = rows.map(({ label, value, metricValue }) => {
+    const labelWidth = measureTextWidth(label, labelStyle) + COLUMN_GAP + 1;
+    const valueCell: TableCell = [
+      { text: value, style: { size, color: ink, font: 'bold' }, maxLineCount: 6 },
+      ...(metricValue ? [{ text: `[${metricValue}]`, style: { size, color: ink } }] : []),
+    ];
+    return layoutTableRow([[{ text: label, style: labelStyle }], valueCell], {
       columns: [{ width: labelWidth }, { width: width - labelWidth, align: 'end' }],
       rowPadding,
       ruleColor: rule,
-    },
-  );
+    });
+  });
+  return stackPictures(rowPictures, 0);
 }
 
 function drawSwatch(shade: Shade, width: number, height: number): SvgPicture {

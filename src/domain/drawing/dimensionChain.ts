@@ -31,9 +31,9 @@ interface Segment {
 }
 
 const TICK_SIZE_EM = 0.3;
-const CHAIN_GAP_EM = 0.75;
+const CHAIN_GAP_EM = 0.85;
 const LABEL_GAP_EM = 0.5;
-const LEADER_LENGTH_EM = 0.9;
+const LEADER_LENGTH_EM = 0.8;
 /** Beside a view, a label is turned when it is this much wider than it is high. */
 const MAX_UPRIGHT_ASPECT_RATIO = 1.6;
 
@@ -113,7 +113,10 @@ function layoutChain(chain: DimensionChain, bounds: ViewBox, options: ViewOption
   // An inline label stands above its line: towards the view below it, and away from it above.
   const line = boundary + direction * CHAIN_GAP_EM * fontSize + (direction > 0 ? inlineHeight : 0);
   const leaderBend = direction > 0 ? line : line - inlineHeight;
-  const leaderEnd = leaderBend + direction * LEADER_LENGTH_EM * fontSize;
+  // The label of a lone segment cannot be mistaken for another's, and needs no leader.
+  const hasLeaders = segments.length > 1;
+  const leaderEnd = leaderBend + (hasLeaders ? direction * LEADER_LENGTH_EM * fontSize : 0);
+  const tick = TICK_SIZE_EM * fontSize;
   const { isParallel, centers } = arrangeLeaderLabels(segments, isHorizontal, fontSize);
 
   const layoutSegment = (segment: Segment): SvgPicture => {
@@ -122,7 +125,7 @@ function layoutChain(chain: DimensionChain, bounds: ViewBox, options: ViewOption
     const thickness = segment.isInline || isParallel ? segment.labelHeight : segment.labelWidth;
     const across = segment.isInline
       ? line - 0.5 - thickness / 2
-      : leaderEnd + (direction * thickness) / 2;
+      : leaderEnd + direction * (tick + thickness / 2);
     const label = layoutCenteredLines(segment.lines, getLabelStyle(options), {
       ...toPoint(center, across),
       isRotated: (segment.isInline || isParallel) !== isHorizontal,
@@ -133,14 +136,13 @@ function layoutChain(chain: DimensionChain, bounds: ViewBox, options: ViewOption
       createSvgNode('line', { x1, y1, x2, y2, ...getLineAttributes('dimension', options) }),
       ...label.nodes,
     ];
-    if (!segment.isInline) {
+    if (!segment.isInline && hasLeaders) {
       const d = formatPolyline([middle, line], [middle, leaderBend], [center, leaderEnd]);
       nodes.push(createSvgNode('path', { d, ...getLineAttributes('extension', options) }));
     }
     return createPicture(label.viewBox, [createSvgNode('g', {}, nodes)]);
   };
 
-  const tick = TICK_SIZE_EM * fontSize;
   const extensions = stops.map(({ positionMm, anchor }) => {
     const along = positionMm * unitsPerMm;
     return formatPolyline([along, anchor + direction * tick], [along, line + direction * tick]);

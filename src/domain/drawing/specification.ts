@@ -34,17 +34,23 @@ function describeCutout(cutout: Outline, unit: DisplayUnit): string {
   return `${formatSize([cutout.widthMm, cutout.depthMm], unit)}, ${shape}`;
 }
 
-function describeFaucetHoles(sinks: SinkGroupGeometry, unit: DisplayUnit): string {
+function listFaucetEntries(sinks: SinkGroupGeometry, unit: DisplayUnit): Entry[] {
   const sinkCount = sinks.centerXsMm.length;
   const holeCount = sinks.faucetHoles.length / sinkCount;
   const firstHole = sinks.faucetHoles[0];
   const lastHole = sinks.faucetHoles[holeCount - 1];
   if (!firstHole || !lastHole) {
-    return sinks.needsWallFaucet ? 'None: wall faucet needed' : 'None';
+    return [['Faucet holes', sinks.needsWallFaucet ? 'None: wall faucet' : 'None']];
   }
   const holes = `${holeCount} × Ø${formatLength(firstHole.diameterMm, unit)}`;
-  const spread = `, outer ${formatLength(lastHole.xMm - firstHole.xMm, unit)} apart`;
-  return holes + (sinkCount > 1 ? ' per sink' : '') + (holeCount > 1 ? spread : '');
+  const spread: Entry = [
+    'Outer holes',
+    `${formatLength(lastHole.xMm - firstHole.xMm, unit)} centres`,
+  ];
+  return [
+    ['Faucet holes', sinkCount > 1 ? `${holes} per sink` : holes],
+    ...(holeCount > 1 ? [spread] : []),
+  ];
 }
 
 function listSinkEntries(sinks: SinkGroupGeometry, unit: DisplayUnit): Entry[] {
@@ -64,7 +70,7 @@ function listSinkEntries(sinks: SinkGroupGeometry, unit: DisplayUnit): Entry[] {
     cutout && ['Cutout', describeCutout(cutout, unit)],
     drainHole && ['Drain hole', `Ø${formatLength(drainHole.diameterMm, unit)}, no cutout`],
     ['Setback', formatPair('Front', sinks.frontSetbackMm, 'back', sinks.backDistanceMm)],
-    ['Faucet holes', describeFaucetHoles(sinks, unit)],
+    ...listFaucetEntries(sinks, unit),
   ];
   return entries.flatMap(entry => (entry ? [entry] : []));
 }

@@ -44,7 +44,8 @@ function stackView(title: string, { picture, captions }: View, options: ColumnOp
       maxLineCount: 3,
     }),
   );
-  return stackPictures([heading, picture, ...captionPictures], fontSize * 0.4);
+  const body = stackPictures([picture, ...captionPictures], fontSize * 0.4);
+  return stackPictures([heading, body], fontSize * 0.9);
 }
 
 function centerViews(views: readonly View[], width: number): View[] {

@@ -1,8 +1,10 @@
-import { buildProjectDocument, type PrintDocument } from '../../domain/documents';
+import { buildProjectDocument, createFileName, type PrintDocument } from '../../domain/documents';
+import { buildProjectDxf, DXF_MIME_TYPE } from '../../domain/dxf';
 import type { Project } from '../../domain/project';
 import { selectCollection } from '../collection/selectors';
 import { selectSettings } from '../settings/selectors';
 import type { AppThunk } from '../types';
+import { shareDocumentPdf, shareTextFile } from './shareFiles';
 
 /** Builds the project's document with today's date, collection and settings. */
 export function createProjectDocument(
@@ -21,5 +23,27 @@ export function createProjectDocument(
       date: new Date(),
       includeEstimate,
     });
+  };
+}
+
+export function shareProjectPdf(
+  project: Project,
+  options: { includeEstimate: boolean },
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const document = dispatch(createProjectDocument(project, options));
+    await dispatch(shareDocumentPdf(document, createFileName(project.name, 'pdf')));
+  };
+}
+
+export function shareProjectDxf(project: Project): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    await dispatch(
+      shareTextFile({
+        text: buildProjectDxf(project, selectCollection(getState())),
+        fileName: createFileName(project.name, 'dxf'),
+        mimeType: DXF_MIME_TYPE,
+      }),
+    );
   };
 }

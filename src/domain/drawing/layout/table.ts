@@ -24,7 +24,8 @@ export interface TableFormat {
   ruleColor: string;
 }
 
-const COLUMN_GAP = 4;
+/** Each cell's text leaves this much of its column free. */
+export const COLUMN_GAP = 4;
 
 function layoutCell(cell: TableCell, { width, align }: TableColumn, left: number): SvgPicture {
   const position = { x: align === 'end' ? left + width : left, align };
