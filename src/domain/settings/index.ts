@@ -1,3 +1,4 @@
 export * from './currency';
+export * from './decimalText';
 export * from './mergeUserRecords';
 export * from './schema';

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Swatch } from '../../components/Swatch';
+import { Text } from '../../components/Text';
+import { spacing } from '../../components/theme';
+import { findRecord, type CollectionRecords } from '../../domain/collection';
+import { formatSize, type DisplayUnit } from '../../domain/length';
+import type { Project } from '../../domain/project';
+
+interface EstimateHeadingProps {
+  project: Project;
+  collection: CollectionRecords;
+  displayUnit: DisplayUnit;
+}
+
+export function EstimateHeading({
+  project,
+  collection,
+  displayUnit,
+}: EstimateHeadingProps): ReactNode {
+  const shade = findRecord(collection.shades, project.shadeId);
+  return (
+    <View style={styles.heading}>
+      {shade && <Swatch imageReference={shade.swatchUrl} colorHex={shade.colorHex} size={64} />}
+      <View style={styles.texts}>
+        <Text role="heading" variant="title">
+          {project.name}
+        </Text>
+        {shade && (
+          <Text variant="caption" tone="secondary">
+            {shade.articleCode} {shade.name}
+          </Text>
+        )}
+        <Text variant="caption" tone="secondary">
+          {formatSize([project.lengthMm, project.depthMm, project.thicknessMm], displayUnit)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { ListSection } from '../../components/ListSection';
+import { Text } from '../../components/Text';
+import { createThemedStyles, spacing } from '../../components/theme';
+import type { EstimateRow } from './estimateRows';
+
+const OVERRIDE_LABEL = 'Your price';
+
+function EstimateRowView({ label, detail, value, isOverridden }: EstimateRow): ReactNode {
+  const styles = useStyles();
+  const tone = value === null ? 'secondary' : 'primary';
+  return (
+    <View
+      accessible
+      aria-label={[label, isOverridden && OVERRIDE_LABEL, detail, value].filter(Boolean).join(', ')}
+      style={styles.row}
+    >
+      <View style={styles.line}>
+        <Text tone={tone}>{label}</Text>
+        {isOverridden && <Badge label={OVERRIDE_LABEL} tone="info" style={styles.badge} />}
+        <Text variant="bodyMedium" tone={tone} tabular align="right" style={styles.value}>
+          {value ?? '–'}
+        </Text>
+      </View>
+      <Text variant="caption" tone="secondary">
+        {detail}
+      </Text>
+    </View>
+  );
+}
+
+export function EstimateTable({
+  rows,
+  totalText,
+}: {
+  rows: EstimateRow[];
+  totalText: string;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <ListSection>
+      {rows.map(row => (
+        <EstimateRowView key={row.label} {...row} />
+      ))}
+      <View accessible aria-label={`Total, ${totalText}`} style={[styles.line, styles.totalRow]}>
+        <Text variant="bodyStrong">Total</Text>
+        <Text variant="total" align="right" maxFontSizeMultiplier={1.4} style={styles.value}>
+          {totalText}
+        </Text>
+      </View>
+    </ListSection>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  badge: { alignSelf: 'center', paddingVertical: 0, paddingHorizontal: spacing.sm },
+  value: { flexGrow: 1, flexShrink: 1 },
+  totalRow: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.accentMuted,
+  },
+}));
