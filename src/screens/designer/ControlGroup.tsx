@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { spacing } from '../../components/theme';
+
+export function GroupLabel({ children }: { children: string }): ReactNode {
+  return (
+    <Text role="heading" variant="caption" tone="secondary">
+      {children}
+    </Text>
+  );
+}
+
+/** A wrapping row of chips or checkboxes, under an optional label. */
+export function ControlGroup({
+  label,
+  children,
+}: {
+  label?: string;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <View style={label ? styles.labelledGroup : undefined}>
+      {label && <GroupLabel>{label}</GroupLabel>}
+      <View style={styles.controls}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  labelledGroup: { paddingTop: spacing.xs },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+});
