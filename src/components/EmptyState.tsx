@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from './Button';
 import type { IconComponent } from './Icon';
 import { Illustration, type IllustrationName } from './illustrations/Illustration';
@@ -19,9 +20,11 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactElement {
+  // Above the keyboard, the illustration would push the message out of view.
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   return (
     <View style={styles.container}>
-      <Illustration name={illustration} />
+      {!isKeyboardVisible && <Illustration name={illustration} />}
       <Text role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </Text>
