@@ -6,19 +6,21 @@ export type ShadeFilter = 'all' | 'favorites' | { group: string };
 
 export interface ShadeIndex {
   entries: { shade: Shade; searchText: string }[];
-  /** In the order of their first shade. */
+  /** In the order of their first shade, so that discontinuing a shade moves no group. */
   groups: string[];
 }
 
 /** Indexes the active shades once, so that a keystroke only compares prepared text. */
 export function createShadeIndex(shades: readonly Shade[]): ShadeIndex {
   const activeShades = getActiveRecords(shades);
+  const activeGroups = new Set(activeShades.map(shade => shade.group));
+  const groups = [...new Set(shades.map(shade => shade.group))];
   return {
     entries: activeShades.map(shade => ({
       shade,
       searchText: createSearchText([shade.name, shade.articleCode]),
     })),
-    groups: [...new Set(activeShades.map(shade => shade.group))].filter(group => group !== ''),
+    groups: groups.filter(group => group !== '' && activeGroups.has(group)),
   };
 }
 

@@ -41,7 +41,7 @@ function UpdatedBanner({
   const version = useAppSelector(state => selectInstalledCollection(state).version);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = `Updated to version ${version}`;
-  const action = { label: 'See changes', onPress: () => setIsSheetOpen(true) };
+  const action = { label: 'Details', onPress: () => setIsSheetOpen(true) };
   useAnnouncement(title);
   return (
     <>
@@ -49,15 +49,10 @@ function UpdatedBanner({
         icon={CircleCheck}
         title={title}
         message={summarizeChanges(changes)}
-        action={changes.length > 0 ? action : undefined}
-        onDismiss={onDismiss}
+        {...(changes.length > 0 ? { action } : { onDismiss })}
       />
       {isSheetOpen && (
-        <CollectionChangesSheet
-          version={version}
-          changes={changes}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <CollectionChangesSheet version={version} changes={changes} onClose={onDismiss} />
       )}
     </>
   );
@@ -72,8 +67,8 @@ function FailureBanner({
     <Banner
       tone={isOffline ? 'warning' : 'danger'}
       icon={isOffline ? WifiOff : undefined}
-      title={`${isOffline ? 'Offline' : 'Update failed'}. Nothing has changed.`}
-      message={FAILURE_MESSAGES[reason]}
+      title={isOffline ? 'Offline' : 'Update failed'}
+      message={`${FAILURE_MESSAGES[reason]} Your collection is unchanged.`}
       onDismiss={onDismiss}
     />
   );

@@ -9,7 +9,7 @@ import type { UpdateFailureReason } from '../../store/collection/slice';
 const ASK_THE_MAKER = 'Ask the maker to correct it.';
 
 export const FAILURE_MESSAGES: Record<UpdateFailureReason, string> = {
-  serverUnavailable: 'The server could not be reached. Check your connection and try again.',
+  serverUnavailable: 'Check your connection and try again.',
   missingFile: 'Part of the update is missing on the server. Try again later.',
   invalidData: 'The update arrived damaged. Try again later.',
   storage: 'The update could not be saved. Free up some storage and try again.',

@@ -23,27 +23,30 @@ export interface CollectionSource {
   saveImage(imageUrl: string, destinationPath: string): Promise<void>;
 }
 
-type ImageTask = () => Promise<void>;
+const TEMPORARY_IMAGE_DIRECTORY = getImageDirectory(TEMPORARY_DIRECTORY);
 
-/** Copies every previous image, a replaced one too, because an issued quote may still show it. */
-async function listImageTasks(
+/** Also copies an image that the new version replaces, because an issued quote may show it. */
+async function copyImages(files: FileSystem, version: number): Promise<void> {
+  const imageDirectory = getImageDirectory(getVersionDirectory(version));
+  await runConcurrently(await files.listDirectory(imageDirectory), IMAGE_CONCURRENCY, name =>
+    files.copyFile(`${imageDirectory}/${name}`, `${TEMPORARY_IMAGE_DIRECTORY}/${name}`),
+  );
+}
+
+async function saveMissingImages(
   files: FileSystem,
   source: CollectionSource,
-  collection: Collection,
-  previous: Collection | null,
-): Promise<ImageTask[]> {
-  const targetDirectory = getImageDirectory(TEMPORARY_DIRECTORY);
-  const previousDirectory = previous && getImageDirectory(getVersionDirectory(previous.version));
-  const previousNames = new Set(
-    previousDirectory ? await files.listDirectory(previousDirectory) : [],
-  );
-  const saveTasks = listImageUrls(collection)
-    .filter(url => !previousNames.has(getImageFileName(url)))
-    .map(url => () => source.saveImage(url, `${targetDirectory}/${getImageFileName(url)}`));
-  const copyTasks = [...previousNames].map(
-    name => () => files.copyFile(`${previousDirectory}/${name}`, `${targetDirectory}/${name}`),
-  );
-  return [...saveTasks, ...copyTasks];
+  imageUrls: readonly string[],
+  onProgress?: (progress: number) => void,
+): Promise<void> {
+  const storedNames = new Set(await files.listDirectory(TEMPORARY_IMAGE_DIRECTORY));
+  const missingUrls = imageUrls.filter(url => !storedNames.has(getImageFileName(url)));
+  let savedCount = 0;
+  await runConcurrently(missingUrls, IMAGE_CONCURRENCY, async url => {
+    await source.saveImage(url, `${TEMPORARY_IMAGE_DIRECTORY}/${getImageFileName(url)}`);
+    savedCount += 1;
+    onProgress?.(savedCount / missingUrls.length);
+  });
 }
 
 /**
@@ -63,17 +66,11 @@ export async function installCollection(
 
   await removeAttempt();
   try {
-    await files.makeDirectory(getImageDirectory(TEMPORARY_DIRECTORY));
-    const tasks = await listImageTasks(files, source, collection, previous);
-    let completedCount = 0;
-    await runConcurrently(
-      tasks.map(task => async () => {
-        await task();
-        completedCount += 1;
-        onProgress?.(completedCount / tasks.length);
-      }),
-      IMAGE_CONCURRENCY,
-    );
+    await files.makeDirectory(TEMPORARY_IMAGE_DIRECTORY);
+    if (previous) {
+      await copyImages(files, previous.version);
+    }
+    await saveMissingImages(files, source, listImageUrls(collection), onProgress);
     await writeRecords(files, TEMPORARY_DIRECTORY, collection);
     await files.move(TEMPORARY_DIRECTORY, versionDirectory);
     await writeCurrentVersion(storage, collection);

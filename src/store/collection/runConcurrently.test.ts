@@ -10,7 +10,7 @@ test('rejects only after the running tasks have settled', async () => {
   };
   const failingTask = () => Promise.reject(new Error('Task failed'));
 
-  runConcurrently([slowTask, failingTask], 2).catch(() => events.push('rejected'));
+  runConcurrently([slowTask, failingTask], 2, task => task()).catch(() => events.push('rejected'));
   await jest.runAllTimersAsync();
 
   expect(events).toEqual(['task settled', 'rejected']);
@@ -20,7 +20,9 @@ test('starts no task after a failure', async () => {
   const laterTask = jest.fn(async () => {});
   const failingTask = () => Promise.reject(new Error('Task failed'));
 
-  await expect(runConcurrently([failingTask, laterTask], 1)).rejects.toThrow('Task failed');
+  await expect(runConcurrently([failingTask, laterTask], 1, task => task())).rejects.toThrow(
+    'Task failed',
+  );
 
   expect(laterTask).not.toHaveBeenCalled();
 });

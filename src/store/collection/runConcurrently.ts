@@ -1,16 +1,20 @@
 /**
- * Runs `tasks` in order, at most `concurrency` at a time. After a failure it starts no further task,
+ * Runs `task` for at most `concurrency` items at a time. After a failure it starts no further task,
  * and rejects once the running ones have settled, so that none writes after the caller's cleanup.
  */
-export async function runConcurrently(
-  tasks: readonly (() => Promise<void>)[],
+export async function runConcurrently<Item>(
+  items: readonly Item[],
   concurrency: number,
+  task: (item: Item) => Promise<void>,
 ): Promise<void> {
   const errors: unknown[] = [];
-  let nextIndex = 0;
+  const sharedIterator = items.values();
   async function runWorker(): Promise<void> {
-    while (errors.length === 0 && nextIndex < tasks.length) {
-      await tasks[nextIndex++]?.().catch(error => errors.push(error));
+    for (const item of sharedIterator) {
+      if (errors.length > 0) {
+        return;
+      }
+      await task(item).catch(error => errors.push(error));
     }
   }
   await Promise.all(Array.from({ length: concurrency }, runWorker));
