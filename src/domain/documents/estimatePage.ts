@@ -91,7 +91,7 @@ function layoutPrices(options: EstimatePageOptions): SvgPicture {
     ],
     [
       { text: formatMoney(amount, pricing.currency), style: amountStyle },
-      { text: formatQuantity(kind, quantity), style: detailStyle },
+      { text: `Quantity ${formatQuantity(kind, quantity)}`, style: detailStyle },
     ],
   ]);
   const table = layoutTable(rows, {
@@ -111,7 +111,7 @@ function layoutPrices(options: EstimatePageOptions): SvgPicture {
       layoutTotal(formatMoney(total, pricing.currency)),
       ...(collection.isSample ? [sampleNote] : []),
       layoutParagraph(
-        'This is a preliminary estimate. The final price follows a site measurement.',
+        'This is a preliminary estimate.\nThe final price follows a site measurement.',
         detailStyle,
         { maxWidth },
       ),

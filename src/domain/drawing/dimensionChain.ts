@@ -35,7 +35,7 @@ const CHAIN_GAP_EM = 0.85;
 const LABEL_GAP_EM = 0.5;
 const LEADER_LENGTH_EM = 0.8;
 /** Beside a view, a label is turned when it is this much wider than it is high. */
-const MAX_UPRIGHT_ASPECT_RATIO = 1.6;
+const MAX_UPRIGHT_ASPECT_RATIO = 1.2;
 
 function measureSegment(from: DimensionStop, to: DimensionStop, options: ViewOptions): Segment {
   const [value = '', ...metricLines] = listDimensionTexts(

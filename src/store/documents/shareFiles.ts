@@ -1,5 +1,6 @@
+import { nanoid } from '@reduxjs/toolkit';
 import type { PrintDocument } from '../../domain/documents';
-import type { SharedFile } from '../../services/types';
+import type { FileSystem, SharedFile } from '../../services/types';
 import type { AppThunk } from '../types';
 import { PdfTooLargeError } from './errors';
 import { renderDocumentPdf } from './renderDocumentPdf';
@@ -8,15 +9,26 @@ const EXPORT_DIRECTORY = 'exports';
 
 type FileDescription = Omit<SharedFile, 'path'>;
 
-/** Each export replaces the previous one, so at most one exported file stays on the device. */
+/** Exports overlap when the user leaves a screen while its PDF is still printing. */
+const namesInUse = new Set<string>();
+
+/** Also removes the file of an export during which the app was killed. */
+async function removeUnusedExports(files: FileSystem): Promise<void> {
+  const names = await files.listDirectory(EXPORT_DIRECTORY);
+  const unusedNames = names.filter(name => !namesInUse.has(name));
+  await Promise.allSettled(unusedNames.map(name => files.remove(`${EXPORT_DIRECTORY}/${name}`)));
+}
+
+/** Writes a temporary file, shares it and removes it: the share sheet takes its own copy. */
 function shareNewFile(
   description: FileDescription,
   writeFile: (path: string) => Promise<void>,
 ): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { services: { files, shareSheet, errorReporter } }) => {
-    const path = `${EXPORT_DIRECTORY}/export`;
+    const name = nanoid();
+    const path = `${EXPORT_DIRECTORY}/${name}`;
+    namesInUse.add(name);
     try {
-      await files.remove(EXPORT_DIRECTORY);
       await files.makeDirectory(EXPORT_DIRECTORY);
       await writeFile(path);
       await shareSheet.shareFile({ ...description, path });
@@ -25,6 +37,9 @@ function shareNewFile(
         errorReporter.reportError(error);
       }
       throw error;
+    } finally {
+      namesInUse.delete(name);
+      await removeUnusedExports(files);
     }
   };
 }
