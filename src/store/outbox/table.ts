@@ -1,11 +1,11 @@
-import { z } from 'zod';
+import { emailSendSchema, type EmailSend } from '../../domain/emailSend';
 import type { RecordTable } from '../persistence/recordTable';
 import { sendsLoaded } from './slice';
 
-export const sendTable: RecordTable<object> = {
+export const sendTable: RecordTable<EmailSend> = {
   kind: 'send',
   schemaVersion: 1,
-  schema: z.object({}),
+  schema: emailSendSchema,
   selectRecords: state => state.outbox,
   recordsLoaded: sendsLoaded,
 };

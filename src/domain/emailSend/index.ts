@@ -1,0 +1,4 @@
+export * from './backoff';
+export * from './emailAddress';
+export * from './schema';
+export * from './transitions';

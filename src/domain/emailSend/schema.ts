@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+export const MAX_NOTE_LENGTH = 500;
+export const RECIPIENT_ROLES = ['customer', 'designer', 'manufacturer'] as const;
+
+/** Counts code points, as the server does. */
+export const noteSchema = z
+  .string()
+  .trim()
+  .refine(
+    note => [...note].length <= MAX_NOTE_LENGTH,
+    `Shorten the note to ${MAX_NOTE_LENGTH} characters or fewer.`,
+  );
+
+export const emailSendSchema = z.object({
+  id: z.string().min(1),
+  /** The idempotency key: `id`, until a retry after a failed delivery needs a new one. */
+  submissionId: z.string().min(1),
+  source: z.object({ kind: z.enum(['project', 'quote']), id: z.string() }),
+  /** The project's name or the quote's title at the time of the send. */
+  title: z.string(),
+  recipient: z.string(),
+  role: z.enum(RECIPIENT_ROLES),
+  note: z.string(),
+  includeEstimate: z.boolean(),
+  senderName: z.string(),
+  replyTo: z.string(),
+  status: z.enum(['queued', 'sending', 'sent', 'failed']),
+  /** Worded for the user. */
+  error: z.string().nullable(),
+  /** The number of failed uploads since the user last asked for this send. */
+  attemptCount: z.number().int().nonnegative(),
+  /** Null once the email is sent, or the file is found missing. */
+  pdfPath: z.string().nullable(),
+  createdAt: z.iso.datetime(),
+  /** When the server confirmed that it holds `submissionId`. */
+  acceptedAt: z.iso.datetime().nullable(),
+  sentAt: z.iso.datetime().nullable(),
+});
+
+export type EmailSend = z.infer<typeof emailSendSchema>;
+export type SendSource = EmailSend['source'];
+export type RecipientRole = EmailSend['role'];

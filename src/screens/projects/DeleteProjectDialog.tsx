@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import type { Project } from '../../domain/project';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsFullyLoaded } from '../../store/launch/slice';
+import { deleteProject } from '../../store/projects/thunks';
+import { PendingSendsWarning } from '../send/PendingSendsWarning';
+
+interface DeleteProjectDialogProps {
+  project: Project;
+  onClose: () => void;
+}
+
+export function DeleteProjectDialog({ project, onClose }: DeleteProjectDialogProps): ReactNode {
+  const dispatch = useAppDispatch();
+  // The warning is complete only when every send is loaded.
+  const isFullyLoaded = useAppSelector(selectIsFullyLoaded);
+  return (
+    <ConfirmDialog
+      title={`Delete “${project.name}”?`}
+      message="Its design and send history will be deleted. This cannot be undone."
+      confirmLabel="Delete"
+      destructive
+      loading={!isFullyLoaded}
+      onCancel={onClose}
+      onConfirm={() => {
+        onClose();
+        void dispatch(deleteProject(project.id));
+      }}
+    >
+      <PendingSendsWarning source={{ kind: 'project', id: project.id }} />
+    </ConfirmDialog>
+  );
+}
