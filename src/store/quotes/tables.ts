@@ -1,18 +1,24 @@
-import { z } from 'zod';
+import {
+  quoteRevisionSchema,
+  quoteSchema,
+  type Quote,
+  type QuoteRevision,
+} from '../../domain/quote';
 import type { RecordTable } from '../persistence/recordTable';
 import { quotesLoaded, revisionsLoaded } from './slice';
 
-export const quoteTable: RecordTable<object> = {
+export const quoteTable: RecordTable<Quote> = {
   kind: 'quote',
   schemaVersion: 1,
-  schema: z.object({}),
+  schema: quoteSchema,
   selectRecords: state => state.quotes.drafts,
   recordsLoaded: quotesLoaded,
 };
-export const revisionTable: RecordTable<object> = {
+
+export const revisionTable: RecordTable<QuoteRevision> = {
   kind: 'revision',
   schemaVersion: 1,
-  schema: z.object({}),
+  schema: quoteRevisionSchema,
   selectRecords: state => state.quotes.revisions,
   recordsLoaded: revisionsLoaded,
 };

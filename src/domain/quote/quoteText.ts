@@ -1,0 +1,56 @@
+import Big from 'big.js';
+import { formatMoney, formatMoneyDifference, type DecimalValue } from '../money';
+import { formatDecimal } from '../settings';
+import type { Quote } from './schema';
+import type { QuoteTotals } from './totals';
+
+export interface TotalsRow {
+  label: string;
+  value: string;
+}
+
+/** `Q-0007` */
+export function formatQuoteNumber(number: number): string {
+  return `Q-${String(number).padStart(4, '0')}`;
+}
+
+export function formatPercent(percent: DecimalValue): string {
+  return `${formatDecimal(percent)}%`;
+}
+
+/** The name of a quote in a list. */
+export function getQuoteName({ client, jobName }: Pick<Quote, 'client' | 'jobName'>): string {
+  return client.name || jobName || 'No client yet';
+}
+
+export function countTops(lines: readonly { quantity: number }[]): number {
+  return lines.reduce((sum, line) => sum + line.quantity, 0);
+}
+
+/** `48 tops` */
+export function formatTopCount(lines: readonly { quantity: number }[]): string {
+  const topCount = countTops(lines);
+  return topCount === 1 ? '1 top' : `${topCount} tops`;
+}
+
+/** The rows above the total. A discount or tax of 0% has none. */
+export function listTotalsRows(
+  totals: QuoteTotals<Big.BigSource>,
+  { discountPercent, taxPercent }: Pick<Quote, 'discountPercent' | 'taxPercent'>,
+  currency: string,
+): TotalsRow[] {
+  const rows = [{ label: 'Subtotal', value: formatMoney(totals.subtotal, currency) }];
+  if (new Big(discountPercent).gt(0)) {
+    rows.push({
+      label: `Discount ${formatPercent(discountPercent)}`,
+      value: formatMoneyDifference(new Big(totals.discount).neg(), currency),
+    });
+  }
+  if (new Big(taxPercent).gt(0)) {
+    rows.push({
+      label: `Tax ${formatPercent(taxPercent)}`,
+      value: formatMoney(totals.tax, currency),
+    });
+  }
+  return rows;
+}
