@@ -77,7 +77,9 @@ RENDERERS: dict[str, Callable[[Generator], Pixels]] = {
     "floor-travertine": lambda rng: render_strata(
         rng, ["#ddcdb0", "#cdb894", "#b59c74", "#e9dec8"], FLOOR_SHAPE, 3
     ),
-    "floor-oak-plank": lambda rng: render_wood(rng, ["#cfac80", "#9d7549"], FLOOR_SHAPE),
+    "floor-oak-plank": lambda rng: render_wood(rng, ["#cfac80", "#9d7549"], FLOOR_SHAPE).swapaxes(
+        0, 1
+    ),
     "floor-terracotta": lambda rng: render_cloud(
         rng, ["#b5704e", "#9c5a3c", "#c98c68"], FLOOR_SIZE_PX
     ),

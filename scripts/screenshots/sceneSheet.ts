@@ -124,7 +124,10 @@ function buildSheetHtml(): string {
 /** Writes `scenes.png`: varied and extreme scenes, their thumbnails and every interior model. */
 export async function renderSceneSheet(browser: Browser, outputDirectory: string): Promise<void> {
   const html = buildSheetHtml();
-  const page = await browser.newPage({ viewport: { width: 2000, height: 1200 } });
+  const page = await browser.newPage({
+    viewport: { width: 2000, height: 1200 },
+    deviceScaleFactor: 2,
+  });
   await page.route(`${SHEET_URL}**`, route =>
     route.fulfill({ path: path.join(ROOT_DIRECTORY, new URL(route.request().url()).pathname) }),
   );

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useSharedValue } from 'react-native-reanimated';
@@ -23,7 +23,7 @@ import { SceneLayerView } from './SceneLayerView';
 import { sceneStyles } from './sceneStyles';
 import { SelectionFrame } from './SelectionFrame';
 import { useCameraMotion } from './useCameraMotion';
-import { useSceneGestures, type ActiveDrag } from './useSceneGestures';
+import { useSceneGestures } from './useSceneGestures';
 import { useStableValue } from './useStableValue';
 
 const SCREEN_READER_STEP_MM = 25;
@@ -56,16 +56,19 @@ export function SceneStage(props: SceneContentProps & { viewport: Viewport }): R
     ),
   );
   const dragPositions = useSharedValue<Record<string, number>>({});
-  const [drag, setDrag] = useState<ActiveDrag | null>(null);
 
   const moveTarget = (itemId: string | null, valueMm: number): void =>
     itemId === null ? props.onMoveSinks(valueMm) : props.onMoveItem(itemId, valueMm);
 
-  const gesture = useSceneGestures({ project, collection, layers, camera, view }, dragPositions, {
-    onSelectItem: props.onSelectItem,
-    onDragChange: setDrag,
-    onDrop: moveTarget,
-  });
+  const { gesture, isDragging, sinkDragProject } = useSceneGestures(
+    { project, collection, layers, camera, view },
+    dragPositions,
+    {
+      onSelectItem: props.onSelectItem,
+
+      onDrop: moveTarget,
+    },
+  );
 
   const handleAction = useStableCallback((itemId: string | null, actionName: string) => {
     const track = getDragTrack(project, collection, itemId);
@@ -83,7 +86,7 @@ export function SceneStage(props: SceneContentProps & { viewport: Viewport }): R
   const selectedItem = project.placedItems.find(item => item.id === selectedItemId);
   const selectedLayer =
     selectedItem && layers.filter(hasTarget).find(layer => layer.target.itemId === selectedItem.id);
-  const isDraggingSinks = drag?.itemId === null && focus !== 'overview';
+
   // Undoing the camera lets the dimensions be laid out in points and still travel with the scene.
   const inverseCamera = {
     transform: [{ scale: 1 / camera.scale }, { translateX: -camera.x }, { translateY: -camera.y }],
@@ -104,10 +107,10 @@ export function SceneStage(props: SceneContentProps & { viewport: Viewport }): R
             ))}
             <View style={[sceneStyles.plane, inverseCamera]}>
               <SceneDimensions
-                project={drag?.project ?? project}
+                project={sinkDragProject ?? project}
                 collection={collection}
                 displayUnit={displayUnit}
-                focus={isDraggingSinks ? 'sink' : focus}
+                focus={sinkDragProject && focus !== 'overview' ? 'sink' : focus}
                 camera={camera}
                 viewport={viewport}
               />
@@ -130,7 +133,7 @@ export function SceneStage(props: SceneContentProps & { viewport: Viewport }): R
           camera={camera}
           viewport={viewport}
           dragPositions={dragPositions}
-          isDragging={drag !== null}
+          isDragging={isDragging}
           onRemove={() => props.onRemoveItem(selectedItem.id)}
         />
       )}

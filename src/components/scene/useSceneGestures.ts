@@ -42,15 +42,16 @@ export interface SceneSnapshot {
 
 interface SceneGestureHandlers {
   onSelectItem(itemId: string | null): void;
-  /** Gives the project as a drop would leave it, and null after the drag. */
-  onDragChange(drag: ActiveDrag | null): void;
+
   /** `itemId` is null for the sinks. */
   onDrop(itemId: string | null, valueMm: number): void;
 }
 
-export interface ActiveDrag {
-  itemId: string | null;
-  project: Project;
+interface SceneGestures {
+  gesture: ComposedGesture;
+  isDragging: boolean;
+  /** While the sinks are dragged, the project as a drop would leave it. */
+  sinkDragProject: Project | null;
 }
 
 interface Grip {
@@ -92,9 +93,11 @@ export function useSceneGestures(
   scene: SceneSnapshot,
   dragPositions: DragPositions,
   handlers: SceneGestureHandlers,
-): ComposedGesture {
+): SceneGestures {
   const haptics = useHaptics();
   const grip = useRef<Grip | null>(null);
+  const [isDragging, setIsDragging] = useState(false);
+  const [sinkDragProject, setSinkDragProject] = useState<Project | null>(null);
   const [dragCount, setDragCount] = useState(0);
 
   // The dragged positions hold until the dropped project is committed, so nothing jumps back.
@@ -124,7 +127,8 @@ export function useSceneGestures(
     const project = previewDrop(scene.project, scene.collection, itemId, valueMm);
     const layers = buildSceneLayers(project, scene.collection, scene.view);
     dragPositions.set(Object.fromEntries(layers.map(layer => [layer.key, layer.xMm])));
-    handlers.onDragChange({ itemId, project });
+    setIsDragging(true);
+    setSinkDragProject(itemId === null ? project : null);
   });
 
   const handleEnd = useStableCallback(({ canceled }: { canceled: boolean }) => {
@@ -136,7 +140,8 @@ export function useSceneGestures(
     if (!canceled && valueMm !== track.startMm) {
       handlers.onDrop(itemId, valueMm);
     }
-    handlers.onDragChange(null);
+    setIsDragging(false);
+    setSinkDragProject(null);
     setDragCount(count => count + 1);
   });
 
@@ -157,5 +162,6 @@ export function useSceneGestures(
     () => ({ testID: 'scene-tap', runOnJS: true, onActivate: handleTap }),
     [handleTap],
   );
-  return useCompetingGestures(usePanGesture(panConfig), useTapGesture(tapConfig));
+  const gesture = useCompetingGestures(usePanGesture(panConfig), useTapGesture(tapConfig));
+  return { gesture, isDragging, sinkDragProject };
 }

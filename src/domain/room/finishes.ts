@@ -66,7 +66,7 @@ export const FLOOR_FINISHES: readonly Finish[] = [
   createFloorFinish('floor-grey-terrazzo', 'Grey terrazzo', '#bfc0bb', { across: 600, along: 600 }),
   createFloorFinish('floor-white-marble', 'White marble', '#e1e1de', { across: 600, along: 600 }),
   createFloorFinish('floor-travertine', 'Travertine', '#d6c4a5', { across: 800, along: 400 }),
-  createFloorFinish('floor-oak-plank', 'Oak plank', '#be996d', { across: 200, along: 1200 }),
+  createFloorFinish('floor-oak-plank', 'Oak plank', '#be996d', { across: 1200, along: 200 }),
   createFloorFinish('floor-terracotta', 'Terracotta', '#b57250', { across: 300, along: 300 }),
   createFloorFinish('floor-concrete', 'Concrete', '#9d9c98', null),
   createFloorFinish('floor-dark-slate', 'Dark slate', '#424649', { across: 600, along: 300 }),

@@ -35,7 +35,14 @@ function buildItemLayer(
   );
   const target = { itemId: item.id, frame };
   return [
-    { key: `item-${item.id}`, parts, bounds, xMm, parallax: getUprightParallax(zMm), target },
+    {
+      key: `${model.kind}-${item.id}`,
+      parts,
+      bounds,
+      xMm,
+      parallax: getUprightParallax(zMm),
+      target,
+    },
   ];
 }
 
@@ -78,7 +85,7 @@ export function buildSceneLayers(
 
   return [
     buildRoomLayer({ wallFinishId, floorFinishId, view }),
-    ...(isCarried ? [] : [buildShadowLayer('top-shadow', 0, topShadow)]),
+    ...(isCarried ? [] : [buildShadowLayer('shadow-top', 0, topShadow)]),
     ...cabinets.map(cabinet =>
       buildShadowLayer(`shadow-${cabinet.id}`, cabinet.xMm, {
         widthMm: getItemWidth(project, cabinet),

@@ -106,7 +106,7 @@ function getCornerRegion(project: Project): ViewBox {
   return createBox(left, cornerY - 190, right, cornerY + 130);
 }
 
-function getFocusRegion(project: Project, focus: SceneFocus): ViewBox {
+export function getFocusRegion(project: Project, focus: SceneFocus): ViewBox {
   const framedLengthMm = getFramedLength(project.lengthMm);
   switch (focus) {
     case 'edge':

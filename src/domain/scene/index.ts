@@ -8,3 +8,4 @@ export { cropLayer, getParallaxScale, moveBoxWithLayer, paintParts } from './lay
 export type { SceneLayer, ScenePart } from './layer';
 export type { Parallax } from './projection';
 export { buildInteriorModelPicture, buildScenePicture } from './pictures';
+export type { ScenePictureOptions } from './pictures';

@@ -4,28 +4,32 @@ import type { InteriorModel } from '../room/interiorModels';
 import { createSvgNode, flattenSvgNodes, type SvgNode, type SvgPicture } from '../svg';
 import { growBox, padBox, roundBoxOut } from './boxes';
 import { buildSceneLayers } from './buildSceneLayers';
-import { fitCamera, getCameraView, getPictureRegion } from './camera';
+import {
+  fitCamera,
+  getCameraView,
+  getFocusRegion,
+  getPictureRegion,
+  type SceneFocus,
+} from './camera';
 import { drawItem } from './items/drawItem';
 import { DEFAULT_FAUCET_FITTING } from './items/faucets';
 import { paintParts, type SceneLayer } from './layer';
 import type { SceneDetail } from './painter';
+import type { Parallax } from './projection';
 
-export const MAX_THUMBNAIL_ELEMENT_COUNT = 60;
+const MAX_THUMBNAIL_ELEMENT_COUNT = 60;
 const FLOOR_DEPTH_BY_DETAIL: Record<SceneDetail, number> = { thumbnail: 90, full: 200 };
 /** A thumbnail over its limit loses layers whose keys start with these, in this order. */
-const OPTIONAL_KEY_PREFIXES = ['trap-', 'shadow-', 'top-shadow', 'item-'];
+const OPTIONAL_KEY_PREFIXES = ['trap', 'shadow', 'shelf', 'faucet', 'mirror', 'cabinet'];
 
 export interface ScenePictureOptions {
   /** Width divided by height. */
   aspectRatio: number;
   detail: SceneDetail;
+  /** Frames the picture as that tab does. By default it shows the whole design. */
+  focus?: SceneFocus;
   /** Starts each definition's id. By default it is a hash, so only equal pictures share ids. */
   idPrefix?: string;
-}
-
-interface PaintedLayer {
-  key: string;
-  nodes: SvgNode[];
 }
 
 function hashText(text: string): string {
@@ -36,31 +40,39 @@ function hashText(text: string): string {
   return hash.toString(36);
 }
 
-function moveNodes(nodes: SvgNode[], { xMm, parallax }: SceneLayer): SvgNode[] {
-  if (parallax === null || xMm === 0 || nodes.length === 0) {
-    return nodes;
-  }
-  const transform = `matrix(1 0 ${(xMm * parallax.shear).toFixed(4)} 1 ${(xMm * parallax.scale).toFixed(1)} 0)`;
-  return [createSvgNode('g', { transform }, nodes)];
+function formatMove(distanceMm: number, { scale, shear }: Parallax): string {
+  return `matrix(1 0 ${(distanceMm * shear).toFixed(4)} 1 ${(distanceMm * scale).toFixed(1)} 0)`;
 }
 
-function limitElementCount(layers: PaintedLayer[]): PaintedLayer[] {
-  const countElements = (layer: PaintedLayer): number => flattenSvgNodes(layer.nodes).length;
-  let excessCount = layers.reduce(
-    (sum, layer) => sum + countElements(layer),
-    -MAX_THUMBNAIL_ELEMENT_COUNT,
-  );
-  const omittedLayers = new Set<PaintedLayer>();
-  for (const prefix of OPTIONAL_KEY_PREFIXES) {
-    const candidates = layers.filter(layer => layer.key.startsWith(prefix));
-    for (const layer of candidates) {
-      if (excessCount > 0) {
-        omittedLayers.add(layer);
-        excessCount -= countElements(layer);
-      }
+/** A layer that looks like an earlier one, as a second sink does, is a `use` of that one. */
+function paintLayers(layers: SceneLayer[], idPrefix: string, detail: SceneDetail): SvgNode[] {
+  const signatures = layers.map(({ key, parts }) => JSON.stringify([key.split('-')[0], parts]));
+  return layers.flatMap(({ parts, xMm, parallax }, index) => {
+    const firstIndex = signatures.indexOf(signatures[index]!);
+    const id = `${idPrefix}-${firstIndex}`;
+    if (parallax && firstIndex < index) {
+      const transform = formatMove(xMm - layers[firstIndex]!.xMm, parallax);
+      return [createSvgNode('use', { href: `#${id}`, transform })];
     }
+    const nodes = paintParts(parts, id, detail);
+    const isRepeated = signatures.lastIndexOf(signatures[index]!) > index;
+    return parallax && (xMm !== 0 || isRepeated)
+      ? [createSvgNode('g', { id, transform: formatMove(xMm, parallax) }, nodes)]
+      : nodes;
+  });
+}
+
+function paintThumbnail(layers: SceneLayer[], idPrefix: string): SvgNode[] {
+  let shownLayers = layers;
+  let nodes = paintLayers(shownLayers, idPrefix, 'thumbnail');
+  for (const keyPrefix of OPTIONAL_KEY_PREFIXES) {
+    if (flattenSvgNodes(nodes).length <= MAX_THUMBNAIL_ELEMENT_COUNT) {
+      break;
+    }
+    shownLayers = shownLayers.filter(layer => !layer.key.startsWith(keyPrefix));
+    nodes = paintLayers(shownLayers, idPrefix, 'thumbnail');
   }
-  return layers.filter(layer => !omittedLayers.has(layer));
+  return nodes;
 }
 
 /** Draws the whole design as one picture, for a card or a PDF. */
@@ -69,18 +81,20 @@ export function buildScenePicture(
   collection: CollectionRecords,
   options: ScenePictureOptions,
 ): SvgPicture {
-  const { aspectRatio, detail } = options;
+  const { aspectRatio, detail, focus } = options;
   const viewport = { width: aspectRatio, height: 1, topInset: 0, bottomInset: 0 };
-  const camera = fitCamera(getPictureRegion(project, FLOOR_DEPTH_BY_DETAIL[detail]), viewport);
+  const region = focus
+    ? getFocusRegion(project, focus)
+    : getPictureRegion(project, FLOOR_DEPTH_BY_DETAIL[detail]);
+  const camera = fitCamera(region, viewport);
   const viewBox = roundBoxOut(getCameraView(camera, viewport), 1);
   const layers = buildSceneLayers(project, collection, viewBox);
   const idPrefix = options.idPrefix ?? `scene-${hashText(JSON.stringify([detail, layers]))}`;
-  const paintedLayers = layers.map((layer, index) => ({
-    key: layer.key,
-    nodes: moveNodes(paintParts(layer.parts, `${idPrefix}-${index}`, detail), layer),
-  }));
-  const shownLayers = detail === 'thumbnail' ? limitElementCount(paintedLayers) : paintedLayers;
-  return { viewBox, nodes: shownLayers.flatMap(layer => layer.nodes) };
+  const nodes =
+    detail === 'thumbnail'
+      ? paintThumbnail(layers, idPrefix)
+      : paintLayers(layers, idPrefix, detail);
+  return { viewBox, nodes };
 }
 
 /** Draws one model alone, on a transparent square. */
@@ -88,7 +102,7 @@ export function buildInteriorModelPicture(model: InteriorModel): SvgPicture {
   const isCabinet = model.kind === 'cabinet';
   const { parts, frame, bounds } = drawItem(
     model,
-    { xMm: 0, yMm: model.bottomMm, widthMm: isCabinet ? 800 : model.widthMm },
+    { xMm: 0, yMm: model.bottomMm, widthMm: isCabinet ? 900 : model.widthMm },
     { topDepthMm: 240, topThicknessMm: 0, faucetFitting: DEFAULT_FAUCET_FITTING },
   );
   const box = isCabinet ? bounds : frame;

@@ -17,6 +17,8 @@ import { getTileEnlargement, listTileRows, paintTiles } from './tiles';
 
 const FLOOR_FORESHORTENING = 0.8;
 const WALL_SHADE_HEIGHT_MM = 950;
+/** Darker than a light floor, and lighter than a dark one. */
+const JOINT_COLOR = '#7a6f61';
 const LIGHT_COLOR = '#fff8ea';
 
 interface RoomInput {
@@ -54,25 +56,29 @@ export function paintFinish(painter: Painter, finish: Finish, area: FinishArea):
   return [base, ...tiles];
 }
 
+/** Square tiles lie in a grid, and oblong ones in a running bond. */
 function paintFloorJoints(finish: Finish, floor: ViewBox): SvgNode[] {
   if (finish.jointSpacingMm === null) {
     return [];
   }
   const { across, along } = finish.jointSpacingMm;
-  const nearZMm = getFloorDepthAt(getBottom(floor));
   const xRange = { min: Math.min(0, floor.x), max: Math.max(0, getRight(floor)) };
-  const lengthways = listTileRows(xRange, across, across / 2).map(({ y: xMm }): RoomPoint[] => [
-    [xMm, 0, 0],
-    [xMm, 0, nearZMm],
-  ]);
-  const crossways = listTileRows({ min: 0, max: nearZMm }, along, 0).map(
-    ({ y: zMm }): RoomPoint[] => [
-      [xRange.min, 0, zMm + along / 2],
-      [xRange.max, 0, zMm + along / 2],
-    ],
-  );
-  const d = [...lengthways, ...crossways].map(line => formatPolyline(line.map(projectPoint)));
-  return [strokePath(d.join(''), SHADOW_COLOR, 3.5, { strokeOpacity: 0.2 })];
+  const zRange = { min: 0, max: getFloorDepthAt(getBottom(floor)) };
+  const joints = listTileRows(zRange, along, -along / 2).flatMap(({ y: zMm }, rowIndex) => {
+    const frontZMm = Math.min(zMm + along, zRange.max + 1);
+    const originXMm = across !== along && rowIndex % 2 === 1 ? 0 : across / 2;
+    const rowJoint: RoomPoint[] = [
+      [xRange.min, 0, frontZMm],
+      [xRange.max, 0, frontZMm],
+    ];
+    const tileJoints = listTileRows(xRange, across, originXMm).map(({ y: xMm }): RoomPoint[] => [
+      [xMm, 0, Math.max(0, zMm)],
+      [xMm, 0, frontZMm],
+    ]);
+    return [rowJoint, ...tileJoints];
+  });
+  const d = joints.map(joint => formatPolyline(joint.map(projectPoint))).join('');
+  return [strokePath(d, JOINT_COLOR, 4, { strokeOpacity: 0.5 })];
 }
 
 function paintWall(painter: Painter, { wallFinishId, view }: RoomInput): SvgNode[] {

@@ -145,16 +145,19 @@ function paintVessel(painter: Painter, bowl: Bowl): SvgNode[] {
     ),
   );
   const opening = formatRing(bowl, heightMm, 1, VESSEL_RIM_MM);
-  const shadowScale = outline.shape === 'oval' ? 0.85 : 1.2;
-  const shadowY = projectHeight(TOP_HEIGHT_MM, zMm + outline.depthMm * 0.17 * shadowScale);
+  const shadowScale = outline.shape === 'oval' ? 0.85 : 1.25;
+  const shadowY = projectHeight(
+    TOP_HEIGHT_MM,
+    zMm + outline.depthMm * (outline.shape === 'oval' ? 0.2 : 0.33),
+  );
   return [
     ...painter.paintDetails(() => [
       paintSoftShadow(
         painter,
         [24, shadowY],
         outline.widthMm * 0.62 * shadowScale,
-        outline.depthMm * 0.2 * shadowScale,
-        0.55,
+        outline.depthMm * 0.18 * shadowScale,
+        0.6,
       ),
     ]),
     fillPath(
@@ -258,7 +261,7 @@ function buildSinkDrawings(
     flat: { ...flat, parts: holeParts },
     upright: {
       parallax: getUprightParallax(bowl.zMm),
-      bounds: padBox(frame, frame.width * 0.25 + 24, 50),
+      bounds: padBox(frame, frame.width * 0.28 + 24, 80),
       parts: [createPart(paintVessel, bowl)],
       target: { itemId: null, frame },
     },

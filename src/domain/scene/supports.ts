@@ -41,7 +41,7 @@ function paintCastShadow(painter: Painter, { widthMm, bottomMm, depthMm }: Shado
     return [paintSoftShadow(painter, [50, undersideY - 130], radiusX, 270, 0.6)];
   }
   return [
-    paintSoftShadow(painter, [45, undersideY - 40], radiusX, 330, 0.4),
+    paintSoftShadow(painter, [45, undersideY - 40], radiusX, 330, 0.46),
     paintSoftShadow(painter, [60, 110], radiusX, 240, bottomMm < TOP_HEIGHT_MM / 1.5 ? 0.36 : 0.2),
   ];
 }

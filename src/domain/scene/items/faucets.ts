@@ -64,7 +64,10 @@ function formatColumn(x: number, width: number, height: number): string {
 function paintBlade(y: number, metal: Metal): SvgNode[] {
   return [
     fillPath(`M-24 ${y}h48l22 46v13h-54l-16 -46z`, metal.shade),
-    fillPath(`M-24 ${y}h48l22 46h-54z`, '#eef1f3'),
+    strokePath(`M-24 ${y}h48l22 46h-54z`, metal.shade, 2, {
+      fill: '#e3e8eb',
+      strokeLinejoin: 'round',
+    }),
   ];
 }
 
@@ -98,11 +101,11 @@ function paintDeckFaucet(
       ];
     case 'faucet-block':
       return [
-        fillPath(formatRoundedRectangle(-24, 24 - heightMm, 48, heightMm - 13, 4), fill),
-        ...paintBlade(46 - heightMm, metal),
+        fillPath(formatRoundedRectangle(-24, 20 - heightMm, 48, heightMm - 9, 4), fill),
+        ...paintBlade(50 - heightMm, metal),
         ...(hasLever
           ? [
-              strokePath(`M-22 ${6 - heightMm}h44l12 12h-48z`, metal.shade, 3, {
+              strokePath(`M-23 ${12 - heightMm}h46l12 20h-50z`, metal.shade, 3, {
                 fill: '#dde2e5',
                 strokeLinejoin: 'round',
               }),

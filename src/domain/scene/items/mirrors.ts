@@ -7,6 +7,7 @@ import {
   fillPath,
   formatEllipse,
   formatPolygon,
+  formatPolyline,
   formatRoundedRectangle,
   strokePath,
 } from '../paths';
@@ -87,6 +88,14 @@ function paintSurround(painter: Painter, input: MirrorInput): SvgNode[] {
 
 function paintReflection(painter: Painter, input: MirrorInput): SvgNode {
   const { widthMm, heightMm } = input;
+  if (!painter.isDetailed) {
+    const [runMm, riseMm] = [Math.min(widthMm, heightMm) * 0.36, heightMm * 0.4];
+    const streak = formatPolyline([
+      [-runMm * 0.75, -riseMm],
+      [runMm * 0.25, -2 * riseMm],
+    ]);
+    return strokePath(streak, WHITE, 70, { strokeOpacity: 0.4, strokeLinecap: 'round' });
+  }
   const formatStreak = (leftMm: number, streakWidthMm: number): string => {
     const runMm = heightMm * 0.34;
     return formatPolygon([
@@ -125,7 +134,7 @@ function paintMirror(painter: Painter, input: MirrorInput): SvgNode[] {
     placeOnPlane(input.bottomMm, 0, [
       ...painter.paintDetails(() => paintSurround(painter, input)),
       glass,
-      ...painter.paintDetails(() => [paintReflection(painter, input)]),
+      paintReflection(painter, input),
       ...(light === 'strip' ? [strokePath(formatMirror(input, 40), '#fffdf4', 18)] : []),
     ]),
   ];
