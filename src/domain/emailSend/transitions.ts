@@ -1,10 +1,10 @@
 import type { EmailSend } from './schema';
 
 type ProgressField = 'status' | 'error' | 'attemptCount' | 'acceptedAt' | 'sentAt';
-export type NewEmailSend = Omit<EmailSend, ProgressField | 'submissionId'>;
+type NewEmailSend = Omit<EmailSend, ProgressField | 'submissionId'>;
 
 /** What the server knows about a send that it accepted. */
-export type DeliveryStatus = Pick<EmailSend, 'status' | 'error'>;
+type DeliveryStatus = Pick<EmailSend, 'status' | 'error'>;
 
 const INITIAL_PROGRESS: Pick<EmailSend, ProgressField> = {
   status: 'queued',
@@ -22,10 +22,6 @@ export function isSendPending(send: EmailSend): boolean {
   return send.status === 'queued' || send.status === 'sending';
 }
 
-export function isSendUploading(send: EmailSend): boolean {
-  return send.status === 'sending' && send.acceptedAt === null;
-}
-
 export function canRetrySend(send: EmailSend): boolean {
   return send.status === 'failed' && send.pdfPath !== null;
 }
@@ -34,9 +30,10 @@ export function startUpload(send: EmailSend): EmailSend {
   return { ...send, status: 'sending' };
 }
 
-/** Queues an upload that a restart or going offline cut short. It uses no attempt. */
+/** Queues an upload that a restart cut short. It uses no attempt. */
 export function requeueInterruptedUpload(send: EmailSend): EmailSend {
-  return isSendUploading(send) ? { ...send, status: 'queued' } : send;
+  const isUploading = send.status === 'sending' && send.acceptedAt === null;
+  return isUploading ? { ...send, status: 'queued' } : send;
 }
 
 export function countFailedAttempt(send: EmailSend): EmailSend {
@@ -77,5 +74,5 @@ export function applyDeliveryStatus(
 /** Takes `newSubmissionId` only after a failed delivery, since the server sends each id once. */
 export function requeueFailedSend(send: EmailSend, newSubmissionId: string): EmailSend {
   const submissionId = send.acceptedAt === null ? send.submissionId : newSubmissionId;
-  return canRetrySend(send) ? { ...send, ...INITIAL_PROGRESS, submissionId } : send;
+  return { ...send, ...INITIAL_PROGRESS, submissionId };
 }

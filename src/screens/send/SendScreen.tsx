@@ -1,8 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import type { SendSource } from '../../domain/emailSend';
+import { ProjectSend } from './ProjectSend';
 
-export function SendScreen(
-  _props: StaticScreenProps<{ source: { kind: 'project' | 'quote'; id: string } }>,
-): ReactNode {
-  return null;
+export function SendScreen({ route }: StaticScreenProps<{ source: SendSource }>): ReactNode {
+  return <ProjectSend projectId={route.params.source.id} />;
 }

@@ -5,7 +5,6 @@ import {
   countFailedAttempt,
   failSend,
   hasAttemptLeft,
-  requeueInterruptedUpload,
   startUpload,
   type EmailSend,
 } from '../../domain/emailSend';
@@ -94,7 +93,8 @@ function handleUploadError(send: EmailSend, error: unknown): AppThunk {
     } else if (selectIsOnline(getState())) {
       dispatch(saveFailure(attemptedSend, error instanceof HttpError ? error.status : null));
     } else {
-      dispatch(saveProgress(requeueInterruptedUpload(send)));
+      // Going offline uses no attempt: the send returns to the queue as it was.
+      dispatch(saveProgress(send));
     }
   };
 }
@@ -114,21 +114,17 @@ function createSendRequest(send: EmailSend, pdfPath: string): SendRequest {
   };
 }
 
-function uploadSend(queuedSend: EmailSend): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services, queryClient }) => {
-    const send = startUpload(queuedSend);
-    dispatch(saveProgress(send));
+function uploadSend(send: EmailSend, pdfPath: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services: { api, files }, queryClient }) => {
+    dispatch(saveProgress(startUpload(send)));
     try {
-      if (send.pdfPath === null || !(await services.files.exists(send.pdfPath))) {
-        const sendWithoutPdf = { ...queuedSend, pdfPath: null };
-        dispatch(saveProgress(sendWithoutPdf));
-        await dispatch(failUnlessArrived(sendWithoutPdf, MISSING_PDF_MESSAGE));
+      // Android's cloud backup restores the records without their files.
+      if (!(await files.exists(pdfPath))) {
+        dispatch(saveProgress({ ...send, pdfPath: null }));
         return;
       }
-      const request = createSendRequest(send, send.pdfPath);
-      await new MutationObserver(queryClient, {
-        mutationFn: () => services.api.submitSend(request),
-      }).mutate();
+      const mutationFn = (): Promise<void> => api.submitSend(createSendRequest(send, pdfPath));
+      await new MutationObserver(queryClient, { mutationFn }).mutate();
       dispatch(saveProgress(acceptSend(send, new Date().toISOString())));
     } catch (error) {
       dispatch(handleUploadError(send, error));
@@ -141,5 +137,10 @@ export function advanceSend(send: EmailSend): AppThunk<Promise<void>> {
   if (send.acceptedAt !== null) {
     return pollSend(send);
   }
-  return hasAttemptLeft(send) ? uploadSend(send) : failUnlessArrived(send, UNREACHABLE_MESSAGE);
+  if (send.pdfPath === null) {
+    return failUnlessArrived(send, MISSING_PDF_MESSAGE);
+  }
+  return hasAttemptLeft(send)
+    ? uploadSend(send, send.pdfPath)
+    : failUnlessArrived(send, UNREACHABLE_MESSAGE);
 }

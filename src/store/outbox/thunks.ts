@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import type { PrintDocument } from '../../domain/documents';
 import {
+  canRetrySend,
   createEmailSend,
   requeueFailedSend,
   type EmailSend,
@@ -64,7 +65,7 @@ export function enqueueSend(
 export function retrySend(sendId: string): AppThunk {
   return (dispatch, getState) => {
     const send = selectSend(getState(), sendId);
-    if (send?.status === 'failed') {
+    if (send && canRetrySend(send)) {
       // The server may have refused the sender's details, which the user has corrected since.
       const { senderName, senderEmail: replyTo } = selectSettings(getState());
       dispatch(sendSaved({ ...requeueFailedSend(send, createUuid()), senderName, replyTo }));
