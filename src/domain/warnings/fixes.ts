@@ -10,6 +10,7 @@ import {
   CODE_SINK_SPACING_MM,
   DEPTH_RANGE_MM,
   getBlockingMessage,
+  SINK_MARGIN_MM,
   WALL_GAP_MM,
   type Project,
 } from '../project';
@@ -55,6 +56,21 @@ function createSpacingFix(unit: DisplayUnit): FitFix {
   };
 }
 
+function listSpacingFixes(project: Project, sinks: SinkGroupGeometry, unit: DisplayUnit): FitFix[] {
+  const spacingFix = createSpacingFix(unit);
+  const lengthMm =
+    (project.sinkCount - 1) * CODE_SINK_SPACING_MM + sinks.body.widthMm + 2 * SINK_MARGIN_MM;
+  // The length of a top between two walls is not the user's to choose.
+  if (project.wallSides.length === 2) {
+    return [spacingFix];
+  }
+  const lengthenFix: FitFix = {
+    label: `Make the top ${formatLength(lengthMm, unit)} long`,
+    edits: [{ type: 'setLength', valueMm: lengthMm }, ...spacingFix.edits],
+  };
+  return [spacingFix, lengthenFix];
+}
+
 function listWallFixes(project: Project, sinks: SinkGroupGeometry, unit: DisplayUnit): FitFix[] {
   const valueMm = Math.ceil(CODE_WALL_DISTANCE_MM - WALL_GAP_MM - sinks.body.widthMm / 2);
   const moveFixes = project.wallSides.map((side): FitFix => ({
@@ -91,7 +107,7 @@ function listCandidateFixes(
     case 'wallDistance':
       return listWallFixes(project, sinks, unit);
     case 'sinkSpacing':
-      return [createSpacingFix(unit)];
+      return listSpacingFixes(project, sinks, unit);
     case 'builtUpEdge':
       return [
         createSetbackFix('Move the sink back', sinks.rimMm + BUILT_UP_EDGE_WIDTH_MM),

@@ -101,7 +101,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bottomPanel: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 310,
+    flexBasis: 335,
     marginTop: -radii.sheet,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

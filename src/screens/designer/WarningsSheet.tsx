@@ -26,11 +26,7 @@ export function WarningsSheet({
   }, [isEverythingFixed, onClose]);
 
   return (
-    <Sheet
-      title="Worth a check"
-      subtitle="Warnings appear on the drawing. You can still send it."
-      onClose={onClose}
-    >
+    <Sheet title="Worth a check" subtitle="You can still send the drawing." onClose={onClose}>
       {discontinuedMessages.map(title => (
         <Banner
           key={title}

@@ -22,7 +22,6 @@ export function MoreSinkOptions({ project, model }: ChosenSinkProps): ReactNode 
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
-      <Divider />
       <Touchable
         aria-label="More"
         aria-expanded={isExpanded}

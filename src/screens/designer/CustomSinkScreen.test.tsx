@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+import { createTestSinkModel } from '../../../dev/fixtures/collection';
+import { createTestProject, createTestProjectWithSink } from '../../../dev/fixtures/project';
+import { openDesigner, readSavedProject } from '../../../dev/testing/openDesigner';
+import { enterText, pressButton } from '../../../dev/testing/renderApp';
+
+jest.useFakeTimers();
+
+const VALID_FORM = {
+  Name: 'Caxton',
+  Width: '508',
+  Depth: '394',
+  Height: '150',
+  'Cutout width': '438',
+  'Cutout depth': '330',
+  'Cutout corner radius': '50',
+  Price: '0',
+};
+const ownSink = createTestSinkModel({ id: 'own', name: 'Caxton', isCustom: true, price: '100' });
+
+async function fillNewSinkForm(overrides = {}) {
+  await openDesigner(createTestProject(), 'Sink');
+  await pressButton('Add your own sink');
+  for (const [label, text] of Object.entries({ ...VALID_FORM, ...overrides })) {
+    await enterText(label, text);
+  }
+}
+
+async function editOwnSink(settings = {}) {
+  const services = await openDesigner(createTestProjectWithSink({ sinkId: 'own' }), 'Sink', {
+    settings: { customSinkModels: [ownSink], ...settings },
+  });
+  await pressButton('Edit Caxton');
+  return services;
+}
+
+function readOwnSinks(services) {
+  return JSON.parse(services.storage.entries.get('settings:current')).customSinkModels;
+}
+
+test('an own sink priced at 0 adds only its cutout to the total', async () => {
+  await fillNewSinkForm();
+
+  await pressButton('Save sink');
+
+  expect(screen.getByRole('button', { name: 'Estimated total $4,800.00' })).toBeOnTheScreen();
+});
+
+test('refuses a cutout that is wider than the sink', async () => {
+  await fillNewSinkForm({ 'Cutout width': '600' });
+
+  await pressButton('Save sink');
+
+  expect(screen.getByText('The cutout cannot be wider than the sink (508 mm).')).toBeOnTheScreen();
+});
+
+test('asks before going back discards the form', async () => {
+  await fillNewSinkForm();
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+});
+
+test('a new price in inch display keeps the id and the exact millimetres', async () => {
+  const services = await editOwnSink({ displayUnit: 'in' });
+  await enterText('Price', '250');
+
+  await pressButton('Save sink');
+
+  expect(readOwnSinks(services)).toEqual([{ ...ownSink, price: '250' }]);
+});
+
+test('new geometry leaves the earlier model unchanged for other projects', async () => {
+  const services = await editOwnSink();
+  await enterText('Cutout width', '450');
+
+  await pressButton('Save sink');
+
+  const { sinkId } = await readSavedProject(services);
+  expect(readOwnSinks(services)).toEqual([
+    { ...ownSink, active: false },
+    { ...ownSink, id: sinkId, cutoutWidthMm: 450 },
+  ]);
+});
