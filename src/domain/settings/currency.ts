@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { roundMoney, type DecimalValue } from '../money';
+import { MAX_PRICE, roundMoney, type DecimalValue } from '../money';
 import type { Settings } from './schema';
 
 /** Both rates are units of a currency for one unit of the collection's currency. */
@@ -36,4 +36,22 @@ export function convertSettingsPrices(settings: Settings, conversion: PriceConve
       price: convertPrice(model.price),
     })),
   };
+}
+
+/** The prices that `convertSettingsPrices` converts. */
+export function listSettingsPrices({ pricing, customSinkModels }: Settings): DecimalValue[] {
+  return [
+    pricing.cutoutPrice,
+    pricing.upstandPricePerM,
+    ...Object.values(pricing.edgePriceOverrides),
+    ...Object.values(pricing.shadePriceOverrides),
+    ...customSinkModels.map(model => model.price),
+  ];
+}
+
+export function isConversionWithinLimit(
+  prices: readonly DecimalValue[],
+  conversion: PriceConversion,
+): boolean {
+  return prices.every(price => new Big(convertOwnPrice(price, conversion)).lte(MAX_PRICE));
 }

@@ -1,4 +1,6 @@
 export * from './currency';
+export { COMMON_CURRENCY_CODES } from './currencyCodes';
+export * from './currencyForm';
 export * from './decimalText';
 export * from './mergeUserRecords';
 export * from './schema';

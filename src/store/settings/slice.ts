@@ -9,6 +9,15 @@ import {
 
 const MAX_RECENT_SHADE_COUNT = 12;
 
+export type OverrideTable = 'shadePriceOverrides' | 'edgePriceOverrides';
+
+interface PriceOverrideChange {
+  table: OverrideTable;
+  id: string;
+  /** Null returns to the collection's price. */
+  price: string | null;
+}
+
 /** Converts every price that the user entered, in each slice that holds one. */
 export const ownPricesConverted = createAction<PriceConversion>('settings/ownPricesConverted');
 
@@ -24,6 +33,16 @@ export const settingsSlice = createSlice({
     },
     pricingChanged(state, action: PayloadAction<Partial<PricingSettings>>) {
       Object.assign(state.current.pricing, action.payload);
+    },
+    priceOverrideChanged(
+      { current },
+      { payload: { table, id, price } }: PayloadAction<PriceOverrideChange>,
+    ) {
+      if (price === null) {
+        delete current.pricing[table][id];
+      } else {
+        current.pricing[table][id] = price;
+      }
     },
     favoriteShadeToggled({ current }, { payload: shadeId }: PayloadAction<string>) {
       const otherIds = current.favoriteShadeIds.filter(id => id !== shadeId);
@@ -45,5 +64,11 @@ export const settingsSlice = createSlice({
   },
 });
 
-export const { settingsLoaded, settingsChanged, pricingChanged, favoriteShadeToggled, shadeUsed } =
-  settingsSlice.actions;
+export const {
+  settingsLoaded,
+  settingsChanged,
+  pricingChanged,
+  priceOverrideChanged,
+  favoriteShadeToggled,
+  shadeUsed,
+} = settingsSlice.actions;

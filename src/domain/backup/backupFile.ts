@@ -1,0 +1,46 @@
+import Big from 'big.js';
+import type { Collection } from '../collection';
+import { decodeRecord, encodeRecord, type RecordFormat } from '../storedRecord';
+import { BACKUP_FILE_TYPE, backupSchema, type Backup, type UserData } from './schema';
+import { pickUsedRecords } from './usedRecords';
+
+export const MAX_BACKUP_SIZE_MB = 50;
+export const MAX_BACKUP_SIZE_BYTES = MAX_BACKUP_SIZE_MB * 1024 * 1024;
+
+const BACKUP_FORMAT: RecordFormat<Backup> = { schemaVersion: 1, schema: backupSchema };
+const BYTE_ORDER_MARK = /^\uFEFF/;
+
+export type BackupFileProblem = 'notBackup' | 'damaged' | 'newerVersion' | 'differentCurrency';
+
+export function encodeBackup(data: UserData, collection: Collection, createdAt: string): string {
+  // `fileType` comes first, so that a truncated file is still recognized.
+  return encodeRecord(BACKUP_FORMAT, {
+    fileType: BACKUP_FILE_TYPE,
+    createdAt,
+    collectionCurrency: collection.currency,
+    ...data,
+    records: pickUsedRecords(collection, data.projects),
+  });
+}
+
+/** Accepts a backup only as a whole. */
+export function decodeBackup(
+  text: string,
+  collectionCurrency: string,
+): { backup: Backup } | { problem: BackupFileProblem } {
+  if (!text.includes(`"${BACKUP_FILE_TYPE}"`)) {
+    return { problem: 'notBackup' };
+  }
+  const decoded = decodeRecord(BACKUP_FORMAT, text.replace(BYTE_ORDER_MARK, ''));
+  if ('reason' in decoded) {
+    return { problem: decoded.reason === 'newerVersion' ? 'newerVersion' : 'damaged' };
+  }
+  const backup = decoded.record;
+  // Every conversion divides by the rate.
+  if (new Big(backup.settings.pricing.exchangeRate).eq(0)) {
+    return { problem: 'damaged' };
+  }
+  return backup.collectionCurrency === collectionCurrency
+    ? { backup }
+    : { problem: 'differentCurrency' };
+}

@@ -1,0 +1,3 @@
+export * from './backupFile';
+export * from './planRestore';
+export * from './schema';

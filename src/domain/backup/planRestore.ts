@@ -1,0 +1,150 @@
+import Big from 'big.js';
+import type { Collection } from '../collection';
+import { MAX_PRICE } from '../money';
+import type { Project } from '../project';
+import { convertQuotePrices, type Quote, type QuoteRevision } from '../quote';
+import { convertSettingsPrices, listSettingsPrices, type Settings } from '../settings';
+import {
+  addMissingRecords,
+  addMissingSettings,
+  areSettingsUntouched,
+  getRestoreConversion,
+} from './mergeSettings';
+import type { Backup, UserData } from './schema';
+
+export interface DeviceData extends UserData {
+  /** Includes the user's own and restored records. */
+  collection: Collection;
+  /** The ids of stored records that a newer version of the app wrote. */
+  newerFormatIds: ReadonlySet<string>;
+}
+
+export interface RecordChanges<T> {
+  added: T[];
+  updated: T[];
+  skipped: T[];
+}
+
+export interface RestorePlan {
+  projects: RecordChanges<Project>;
+  quotes: RecordChanges<Quote>;
+  revisions: RecordChanges<QuoteRevision>;
+  /** The device's settings after the restore. */
+  settings: Settings;
+  takesBackupSettings: boolean;
+  /** How many of each `settings` has more than the device has now. */
+  addedCounts: Record<'overrides' | 'favorites' | 'customSinks' | 'restoredRecords', number>;
+}
+
+function isEditedLater(
+  record: { updatedAt: string },
+  existingRecord: { updatedAt: string },
+): boolean {
+  return Date.parse(record.updatedAt) > Date.parse(existingRecord.updatedAt);
+}
+
+function compareRecords<T extends { id: string }>(
+  backupRecords: T[],
+  deviceRecords: T[],
+  newerFormatIds: ReadonlySet<string>,
+  shouldReplace: (record: T, existingRecord: T) => boolean,
+): RecordChanges<T> {
+  const existingRecordById = new Map(deviceRecords.map(record => [record.id, record]));
+  const changes: RecordChanges<T> = { added: [], updated: [], skipped: [] };
+  for (const record of backupRecords) {
+    const existingRecord = existingRecordById.get(record.id);
+    if (existingRecord) {
+      changes[shouldReplace(record, existingRecord) ? 'updated' : 'skipped'].push(record);
+    } else {
+      changes[newerFormatIds.has(record.id) ? 'skipped' : 'added'].push(record);
+    }
+  }
+  return changes;
+}
+
+function countAdditions(before: Settings, after: Settings): RestorePlan['addedCounts'] {
+  const countAdded = (listItems: (settings: Settings) => unknown[]): number =>
+    listItems(after).length - listItems(before).length;
+  return {
+    overrides: countAdded(({ pricing }) => [
+      ...Object.keys(pricing.edgePriceOverrides),
+      ...Object.keys(pricing.shadePriceOverrides),
+    ]),
+    favorites: countAdded(settings => settings.favoriteShadeIds),
+    customSinks: countAdded(settings => settings.customSinkModels),
+    restoredRecords: countAdded(settings => Object.values(settings.restoredRecords).flat()),
+  };
+}
+
+/** Service lines are in the device's currency, so the settings must stay while one exists. */
+function canTakeBackupSettings(backup: Backup, device: DeviceData): boolean {
+  return (
+    areSettingsUntouched(device.settings, backup.collectionCurrency) &&
+    !areSettingsUntouched(backup.settings, backup.collectionCurrency) &&
+    device.quotes.every(quote => quote.serviceLines.length === 0)
+  );
+}
+
+/** Works out what `backup` adds to `device`. Nothing that is as new or newer is replaced. */
+export function planRestore(backup: Backup, device: DeviceData): RestorePlan {
+  const takesBackupSettings = canTakeBackupSettings(backup, device);
+  const { pricing } = takesBackupSettings ? backup.settings : device.settings;
+  const conversion = getRestoreConversion(backup.settings.pricing, pricing);
+  const settings = {
+    ...(takesBackupSettings
+      ? addMissingSettings(backup.settings, device.settings)
+      : addMissingSettings(device.settings, convertSettingsPrices(backup.settings, conversion))),
+    restoredRecords: addMissingRecords(
+      device.settings.restoredRecords,
+      backup.records,
+      device.collection,
+    ),
+    nextQuoteNumber: Math.max(device.settings.nextQuoteNumber, backup.settings.nextQuoteNumber),
+  };
+  const quotes = backup.quotes.map(quote => convertQuotePrices(quote, conversion));
+  return {
+    projects: compareRecords(
+      backup.projects,
+      device.projects,
+      device.newerFormatIds,
+      isEditedLater,
+    ),
+    quotes: compareRecords(quotes, device.quotes, device.newerFormatIds, isEditedLater),
+    revisions: compareRecords(
+      backup.revisions,
+      device.revisions,
+      device.newerFormatIds,
+      () => false,
+    ),
+    settings,
+    takesBackupSettings,
+    addedCounts: countAdditions(device.settings, settings),
+  };
+}
+
+export function listRestoredRecords<T>({ added, updated }: RecordChanges<T>): T[] {
+  return [...added, ...updated];
+}
+
+export function hasChanges({
+  projects,
+  quotes,
+  revisions,
+  takesBackupSettings,
+  addedCounts,
+}: RestorePlan): boolean {
+  return (
+    takesBackupSettings ||
+    [projects, quotes, revisions].some(({ added, updated }) => added.length + updated.length > 0) ||
+    Object.values(addedCounts).some(count => count > 0)
+  );
+}
+
+export function exceedsPriceLimit({ settings, quotes }: RestorePlan): boolean {
+  const serviceAmounts = listRestoredRecords(quotes).flatMap(quote =>
+    quote.serviceLines.map(line => line.amount),
+  );
+  return [...listSettingsPrices(settings), ...serviceAmounts].some(price =>
+    new Big(price).gt(MAX_PRICE),
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListSection } from '../../components/ListSection';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Text } from '../../components/Text';
+import { spacing } from '../../components/theme';
+import { PAPERS } from '../../domain/documents';
+import { paperSizeSchema } from '../../domain/settings';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSettings } from '../../store/settings/selectors';
+import { settingsChanged } from '../../store/settings/slice';
+
+const UNIT_OPTIONS = [
+  { value: 'mm', label: 'mm' },
+  { value: 'in', label: 'Inches' },
+] as const;
+const PAPER_OPTIONS = paperSizeSchema.options.map(value => ({ value, label: PAPERS[value].label }));
+
+interface ChoiceRowProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+function ChoiceRow<Value extends string>(props: ChoiceRowProps<Value>): ReactNode {
+  return (
+    <View style={styles.row}>
+      <Text>{props.label}</Text>
+      <View style={styles.control}>
+        <SegmentedControl {...props} />
+      </View>
+    </View>
+  );
+}
+
+export function MeasurementsSection(): ReactNode {
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector(selectSettings);
+  return (
+    <ListSection title="Sizes and drawings">
+      <ChoiceRow
+        label="Units"
+        options={UNIT_OPTIONS}
+        value={settings.displayUnit}
+        onChange={displayUnit => dispatch(settingsChanged({ displayUnit }))}
+      />
+      <ChoiceRow
+        label="Paper size"
+        options={PAPER_OPTIONS}
+        value={settings.paperSize}
+        onChange={paperSize => dispatch(settingsChanged({ paperSize }))}
+      />
+    </ListSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    padding: spacing.sm,
+  },
+  control: { width: 196 },
+});
