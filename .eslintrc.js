@@ -26,7 +26,7 @@ module.exports = {
   ignorePatterns: ['build/', 'server/', 'android/', 'ios/', 'generatedTypes.ts'],
   rules: { 'no-void': ['error', { allowAsStatement: true }] },
   overrides: [
-    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
+    { files: ['*.mts'], parser: '@typescript-eslint/parser', env: { node: true } },
     restrictImports(['src/**'], []),
     restrictImports(['src/screens/**'], ['**/services/phone/**']),
     restrictImports(

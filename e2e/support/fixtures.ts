@@ -18,7 +18,7 @@ interface WorkerFixtures {
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
+    // Playwright reads a fixture's dependencies from this pattern, so it must be present.
     async ({}, provide) => {
       const server = await startServerStack();
       await provide(server);
