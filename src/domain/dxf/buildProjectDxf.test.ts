@@ -44,6 +44,13 @@ test('declares millimetres', () => {
   });
 });
 
+test('declares a UTF-8 version, and the code page without which readers misread it', () => {
+  expect(parseProjectDxf(createTestProject()).header).toMatchObject({
+    $ACADVER: 'AC1021',
+    $DWGCODEPAGE: 'ANSI_1252',
+  });
+});
+
 test('has a layer for each kind of contour and for the notes', () => {
   expect(Object.keys(parseProjectDxf(createTestProject()).tables.layer.layers)).toEqual([
     '0',

@@ -66,6 +66,8 @@ export function buildProjectDxf(project: Project, collection: Collection): strin
   const writer = new DxfWriter();
   writer.setUnits(Units.Millimeters);
   writer.setVariable('$MEASUREMENT', { 70: 1 });
+  // Without this variable ezdxf ignores the file's version, and does not read its text as UTF-8.
+  writer.setVariable('$DWGCODEPAGE', { 3: 'ANSI_1252' });
   for (const [name, color] of Object.entries(LAYER_COLORS)) {
     writer.addLayer(name, color, 'Continuous');
   }
