@@ -8,7 +8,7 @@ const OUTPUT_DIRECTORY = 'build/bundles';
 const MAX_BYTECODE_BYTES = 10_000_000;
 const API_URL = 'https://api.vanitone.example';
 const ALLOWED_SOURCE_PATTERN =
-  /^(src\/|node_modules\/|index\.js$|app\.json$|__prelude__$|__debugid__$)/;
+  /^(src\/|node_modules\/|index\.js$|(app|package)\.json$|__prelude__$|__debugid__$)/;
 
 function buildBundle(platform: string, bundlePath: string): void {
   const options = ['--platform', platform, '--dev', 'false', '--minify', 'false'];
