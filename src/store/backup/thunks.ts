@@ -15,10 +15,12 @@ import { selectCollection } from '../collection/selectors';
 import { saveDesigns } from '../designer/thunks';
 import { shareTextFile } from '../documents';
 import { waitUntilFullyLoaded } from '../launch/waitUntilFullyLoaded';
+import { unreadableRecordsReplaced } from '../persistence/slice';
 import { flushWrites } from '../persistence/thunks';
 import { projectsSaved } from '../projects/slice';
 import { restoreQuotes } from '../quotes/numbering';
 import { settingsChanged } from '../settings/slice';
+import { SETTINGS_RECORD_ID } from '../settings/table';
 import type { AppThunk } from '../types';
 import { selectDeviceData, selectUserData } from './selectors';
 
@@ -102,7 +104,7 @@ export function restoreBackup(backup: Backup): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     await dispatch(gatherUserData());
     // The plan is made again, since the previewed one is stale once anything has changed.
-    const { settings, projects, quotes, revisions } = planRestore(
+    const { settings, projects, quotes, revisions, takesBackupSettings } = planRestore(
       backup,
       selectDeviceData(getState()),
     );
@@ -110,6 +112,10 @@ export function restoreBackup(backup: Backup): AppThunk<Promise<boolean>> {
     dispatch(settingsChanged(settings));
     dispatch(projectsSaved(listRestoredRecords(projects)));
     dispatch(restoreQuotes(listRestoredRecords(quotes), listRestoredRecords(revisions)));
+    const addedIds = [...projects.added, ...quotes.added, ...revisions.added].map(({ id }) => id);
+    dispatch(
+      unreadableRecordsReplaced(takesBackupSettings ? [...addedIds, SETTINGS_RECORD_ID] : addedIds),
+    );
     return dispatch(flushWrites());
   };
 }

@@ -25,6 +25,10 @@ export const persistenceSlice = createSlice({
         state.unreadableRecords.push(payload);
       }
     },
+    /** Withdraws the reports of the records with these ids, which now have a readable copy. */
+    unreadableRecordsReplaced(state, { payload: ids }: PayloadAction<string[]>) {
+      state.unreadableRecords = state.unreadableRecords.filter(({ id }) => !ids.includes(id));
+    },
   },
   selectors: {
     selectHasWriteFailure: state => state.hasWriteFailure,
@@ -32,5 +36,6 @@ export const persistenceSlice = createSlice({
   },
 });
 
-export const { writeFailed, writeRecovered, unreadableRecordFound } = persistenceSlice.actions;
+export const { writeFailed, writeRecovered, unreadableRecordFound, unreadableRecordsReplaced } =
+  persistenceSlice.actions;
 export const { selectHasWriteFailure, selectUnreadableRecords } = persistenceSlice.selectors;

@@ -2,7 +2,9 @@ import { settingsSchema, type Settings } from '../../domain/settings';
 import type { RecordTable } from '../persistence/recordTable';
 import { settingsLoaded } from './slice';
 
-/** A table of one record, whose id is `current`. */
+export const SETTINGS_RECORD_ID = 'current';
+
+/** A table of one record. */
 export const settingsTable: RecordTable<Settings> = {
   kind: 'settings',
   schemaVersion: 1,
