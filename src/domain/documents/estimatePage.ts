@@ -1,15 +1,12 @@
 import type { Collection } from '../collection';
 import { formatDate, type DateInput } from '../dates';
 import {
-  createPicture,
   getBottom,
   layoutLines,
   layoutParagraph,
   layoutTable,
-  mergePictures,
   movePicture,
   stackPictures,
-  findFittingLayout,
   type TableCell,
 } from '../drawing';
 import { formatSize, type DisplayUnit } from '../length';
@@ -24,7 +21,7 @@ import {
 import type { Project } from '../project';
 import { buildScenePicture } from '../scene';
 import type { PaperSize } from '../settings';
-import { createSvgNode, type SvgPicture } from '../svg';
+import type { SvgPicture } from '../svg';
 import {
   formatPageNumber,
   getPrintableBox,
@@ -34,6 +31,7 @@ import {
   type PrintPage,
 } from './page';
 import { layoutTitle } from './title';
+import { layoutTotal, TOTAL_WIDTH_PT } from './total';
 
 export interface EstimatePageOptions {
   project: Project;
@@ -46,34 +44,10 @@ export interface EstimatePageOptions {
   pageCount: number;
 }
 
-const { ink, secondaryInk, accent, accentMuted, warning, rule } = PRINT_COLORS;
-const PRICE_COLUMN_WIDTH_PT = 300;
+const { ink, secondaryInk, accent, warning, rule } = PRINT_COLORS;
+const PRICE_COLUMN_WIDTH_PT = TOTAL_WIDTH_PT;
 const AMOUNT_COLUMN_WIDTH_PT = 120;
-const TOTAL_HEIGHT_PT = 44;
-const TOTAL_FONT_SIZES = [20, 16, 12];
 const GAP_PT = 24;
-
-function layoutTotal(totalText: string): SvgPicture {
-  const box = { x: 0, y: 0, width: PRICE_COLUMN_WIDTH_PT, height: TOTAL_HEIGHT_PT };
-  const label = layoutLines(['Total'], { size: 11, color: ink, font: 'bold' });
-  const amount = findFittingLayout(
-    TOTAL_FONT_SIZES,
-    size =>
-      layoutLines(
-        [totalText],
-        { size, color: ink, font: 'display' },
-        { x: box.width - 12, align: 'end' },
-      ),
-    ({ viewBox }) => viewBox.x > label.viewBox.width + GAP_PT,
-  );
-  const centerVertically = (picture: SvgPicture, x: number): SvgPicture =>
-    movePicture(picture, x, (box.height - picture.viewBox.height) / 2);
-  return mergePictures([
-    createPicture(box, [createSvgNode('rect', { ...box, rx: 3, fill: accentMuted })]),
-    centerVertically(label, 12),
-    centerVertically(amount, amount.viewBox.x),
-  ]);
-}
 
 function layoutPrices(options: EstimatePageOptions): SvgPicture {
   const { project, collection, pricing, displayUnit } = options;

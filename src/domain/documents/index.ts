@@ -5,3 +5,4 @@ export * from './page';
 export * from './projectDocument';
 export { serializeSvg } from './serializeSvg';
 export * from './title';
+export * from './total';

@@ -1,6 +1,7 @@
 import type { DecimalValue } from '../money';
 import { convertOwnPrice, type PriceConversion } from '../settings';
 import { DEFAULT_VALIDITY_DAY_COUNT, getCalendarDate } from './expiry';
+import type { QuoteDetails } from './forms';
 import type { Quote } from './schema';
 
 export interface QuoteIdentity {
@@ -23,11 +24,14 @@ function createIdentityFields({
   };
 }
 
-export function createQuote(identity: QuoteIdentity, taxPercent: DecimalValue): Quote {
+export function createQuote(
+  identity: QuoteIdentity,
+  details: QuoteDetails,
+  taxPercent: DecimalValue,
+): Quote {
   return {
     ...createIdentityFields(identity),
-    jobName: '',
-    client: { name: '', address: '', email: '', phone: '' },
+    ...details,
     lines: [],
     serviceLines: [],
     coefficient: null,

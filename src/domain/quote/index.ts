@@ -1,5 +1,7 @@
 export * from './createQuote';
+export * from './document/buildQuoteDocument';
 export * from './expiry';
+export * from './forms';
 export * from './pricedQuote';
 export * from './quoteText';
 export * from './revision';

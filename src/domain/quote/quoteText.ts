@@ -14,22 +14,18 @@ export function formatQuoteNumber(number: number): string {
   return `Q-${String(number).padStart(4, '0')}`;
 }
 
+/** `Q-0007 revision 2` */
+export function formatRevisionName(quoteNumber: number, revisionNumber: number): string {
+  return `${formatQuoteNumber(quoteNumber)} revision ${revisionNumber}`;
+}
+
 export function formatPercent(percent: DecimalValue): string {
   return `${formatDecimal(percent)}%`;
 }
 
-/** The name of a quote in a list. */
-export function getQuoteName({ client, jobName }: Pick<Quote, 'client' | 'jobName'>): string {
-  return client.name || jobName || 'No client yet';
-}
-
-export function countTops(lines: readonly { quantity: number }[]): number {
-  return lines.reduce((sum, line) => sum + line.quantity, 0);
-}
-
 /** `48 tops` */
 export function formatTopCount(lines: readonly { quantity: number }[]): string {
-  const topCount = countTops(lines);
+  const topCount = lines.reduce((sum, line) => sum + line.quantity, 0);
   return topCount === 1 ? '1 top' : `${topCount} tops`;
 }
 

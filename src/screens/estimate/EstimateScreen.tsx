@@ -1,9 +1,11 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
-import type { ReactNode } from 'react';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState, type ReactNode } from 'react';
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { InlineMessage } from '../../components/InlineMessage';
 import { StackScreen } from '../../components/StackScreen';
 import { formatMoney } from '../../domain/money';
@@ -13,6 +15,7 @@ import { selectCollection } from '../../store/collection/selectors';
 import { selectDesign } from '../../store/designer/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/selectors';
+import { AddToQuoteSheet } from '../quotes/AddToQuoteSheet';
 import { EstimateHeading } from './EstimateHeading';
 import { createEstimateRows } from './estimateRows';
 import { EstimateTable } from './EstimateTable';
@@ -23,6 +26,7 @@ export function EstimateScreen({ route }: StaticScreenProps<{ projectId: string 
   const project = useAppSelector(state => selectDesign(state, projectId));
   const collection = useAppSelector(selectCollection);
   const settings = useAppSelector(selectSettings);
+  const [isAddingToQuote, setIsAddingToQuote] = useState(false);
   const { pricing, displayUnit } = settings;
   const blockingMessage = getBlockingMessage(project, collection);
 
@@ -31,11 +35,19 @@ export function EstimateScreen({ route }: StaticScreenProps<{ projectId: string 
       title="Estimate"
       onBack={navigation.goBack}
       footer={
-        <Button
-          label="View drawing"
-          icon={FileText}
-          onPress={() => navigation.navigate('Drawing', { projectId })}
-        />
+        <ButtonRow>
+          <Button
+            label="Add to quote"
+            icon={ReceiptText}
+            variant="secondary"
+            onPress={() => setIsAddingToQuote(true)}
+          />
+          <Button
+            label="View drawing"
+            icon={FileText}
+            onPress={() => navigation.navigate('Drawing', { projectId })}
+          />
+        </ButtonRow>
       }
     >
       <EstimateHeading project={project} collection={collection} displayUnit={displayUnit} />
@@ -63,6 +75,9 @@ export function EstimateScreen({ route }: StaticScreenProps<{ projectId: string 
         tone="neutral"
         message="This is a preliminary estimate. The final price follows a site measurement."
       />
+      {isAddingToQuote && (
+        <AddToQuoteSheet project={project} onClose={() => setIsAddingToQuote(false)} />
+      )}
     </StackScreen>
   );
 }

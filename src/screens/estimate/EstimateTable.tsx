@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { ListSection } from '../../components/ListSection';
 import { Text } from '../../components/Text';
-import { createThemedStyles, spacing } from '../../components/theme';
+import { spacing } from '../../components/theme';
+import { TotalRow } from '../../components/TotalRow';
 import type { EstimateRow } from './estimateRows';
 
 const OVERRIDE_LABEL = 'Your price';
 
 function EstimateRowView({ label, detail, value, isOverridden }: EstimateRow): ReactNode {
-  const styles = useStyles();
   const tone = value === null ? 'secondary' : 'primary';
   return (
     <View
@@ -38,30 +38,19 @@ export function EstimateTable({
   rows: EstimateRow[];
   totalText: string;
 }): ReactNode {
-  const styles = useStyles();
   return (
     <ListSection>
       {rows.map(row => (
         <EstimateRowView key={row.label} {...row} />
       ))}
-      <View accessible aria-label={`Total, ${totalText}`} style={[styles.line, styles.totalRow]}>
-        <Text variant="bodyStrong">Total</Text>
-        <Text variant="total" align="right" maxFontSizeMultiplier={1.4} style={styles.value}>
-          {totalText}
-        </Text>
-      </View>
+      <TotalRow totalText={totalText} />
     </ListSection>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   badge: { alignSelf: 'center', paddingVertical: 0, paddingHorizontal: spacing.sm },
   value: { flexGrow: 1, flexShrink: 1 },
-  totalRow: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    backgroundColor: colors.accentMuted,
-  },
-}));
+});

@@ -4,6 +4,7 @@ import type { Project } from '../../domain/project';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsFullyLoaded } from '../../store/launch/slice';
 import { deleteProject } from '../../store/projects/thunks';
+import { QuoteUsageWarning } from '../quotes/QuoteUsageWarning';
 import { PendingSendsWarning } from '../send/PendingSendsWarning';
 
 interface DeleteProjectDialogProps {
@@ -13,7 +14,7 @@ interface DeleteProjectDialogProps {
 
 export function DeleteProjectDialog({ project, onClose }: DeleteProjectDialogProps): ReactNode {
   const dispatch = useAppDispatch();
-  // The warning is complete only when every send is loaded.
+  // The warnings are complete only when every send and quote is loaded.
   const isFullyLoaded = useAppSelector(selectIsFullyLoaded);
   return (
     <ConfirmDialog
@@ -28,6 +29,7 @@ export function DeleteProjectDialog({ project, onClose }: DeleteProjectDialogPro
         void dispatch(deleteProject(project.id));
       }}
     >
+      <QuoteUsageWarning projectId={project.id} />
       <PendingSendsWarning source={{ kind: 'project', id: project.id }} />
     </ConfirmDialog>
   );

@@ -1,16 +1,18 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { ActionSheet } from '../../components/ActionSheet';
 import type { Project } from '../../domain/project';
 import { useAppDispatch } from '../../store/hooks';
 import { renameProject } from '../../store/projects/thunks';
+import { AddToQuoteSheet } from '../quotes/AddToQuoteSheet';
 import { DeleteProjectDialog } from './DeleteProjectDialog';
 import { DuplicateProjectSheet } from './DuplicateProjectSheet';
 import { ProjectNameSheet } from './ProjectNameSheet';
 
-type MenuStep = 'menu' | 'duplicate' | 'rename' | 'delete';
+type MenuStep = 'menu' | 'duplicate' | 'rename' | 'addToQuote' | 'delete';
 
 export interface ProjectMenuState {
   project: Project;
@@ -38,6 +40,7 @@ export function ProjectMenu({ project, step, onChange, onNameSaved }: ProjectMen
           actions={[
             { label: 'Duplicate', icon: Copy, onPress: () => showStep('duplicate') },
             { label: 'Rename', icon: Pencil, onPress: () => showStep('rename') },
+            { label: 'Add to quote', icon: ReceiptText, onPress: () => showStep('addToQuote') },
             { label: 'Delete', icon: Trash, destructive: true, onPress: () => showStep('delete') },
           ]}
         />
@@ -59,6 +62,8 @@ export function ProjectMenu({ project, step, onChange, onNameSaved }: ProjectMen
           }}
         />
       );
+    case 'addToQuote':
+      return <AddToQuoteSheet project={project} onClose={closeMenu} />;
     case 'delete':
       return <DeleteProjectDialog project={project} onClose={closeMenu} />;
   }

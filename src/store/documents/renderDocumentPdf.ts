@@ -11,6 +11,10 @@ import { selectInstalledCollection } from '../collection/selectors';
 import type { AppThunk } from '../types';
 import { MAX_PDF_SIZE_BYTES, PdfTooLargeError } from './errors';
 
+/** The rest of the size limit is for the lines and text of a quote's 100 drawings. */
+const IMAGE_BUDGET_BYTES = MAX_PDF_SIZE_BYTES * 0.45;
+const BYTES_PER_BASE64_CHARACTER = 3 / 4;
+
 async function readDataUri(files: FileSystem, reference: string, version: number): Promise<string> {
   const assetPath = getAssetPath(reference);
   const base64 = await (assetPath
@@ -19,18 +23,28 @@ async function readDataUri(files: FileSystem, reference: string, version: number
   return `data:image/${reference.endsWith('.png') ? 'png' : 'jpeg'};base64,${base64}`;
 }
 
-/** Leaves out an unreadable image: a record restored from a backup has none on this device. */
+/**
+ * Leaves out the images past the budget, and an unreadable one: a record restored from a backup
+ * has none on this device. Images are read one at a time, which bounds the memory in use.
+ */
 async function readDataUris(
   files: FileSystem,
   references: string[],
   version: number,
 ): Promise<Map<string, string>> {
-  const results = await Promise.allSettled(
-    references.map(
-      async reference => [reference, await readDataUri(files, reference, version)] as const,
-    ),
-  );
-  return new Map(results.flatMap(result => (result.status === 'fulfilled' ? [result.value] : [])));
+  const dataUris = new Map<string, string>();
+  let remainingBytes = IMAGE_BUDGET_BYTES;
+  for (const reference of references) {
+    const dataUri = await readDataUri(files, reference, version).catch(() => null);
+    if (dataUri !== null) {
+      remainingBytes -= dataUri.length * BYTES_PER_BASE64_CHARACTER;
+      if (remainingBytes < 0) {
+        break;
+      }
+      dataUris.set(reference, dataUri);
+    }
+  }
+  return dataUris;
 }
 
 /**

@@ -5,16 +5,18 @@ import {
   createQuote,
   MAX_QUOTE_LINE_COUNT,
   type Quote,
+  type QuoteDetails,
   type QuoteIdentity,
   type QuoteLine,
   type ServiceLine,
 } from '../../domain/quote';
 import { waitUntilFullyLoaded } from '../launch/waitUntilFullyLoaded';
+import { deleteSends } from '../outbox/thunks';
 import { selectSettings } from '../settings/selectors';
 import type { AppThunk } from '../types';
 import { reserveQuoteNumber } from './numbering';
 import { selectQuote } from './selectors';
-import { quotesSaved } from './slice';
+import { quoteDeleted, quotesSaved } from './slice';
 
 export type QuoteChanges = Partial<Omit<Quote, 'id' | 'number' | 'createdAt' | 'updatedAt'>>;
 
@@ -29,15 +31,26 @@ function saveNewQuote(buildQuote: (identity: QuoteIdentity) => Quote): AppThunk<
   };
 }
 
-export function startQuote(): AppThunk<Promise<Quote>> {
+export function startQuote(details: QuoteDetails): AppThunk<Promise<Quote>> {
   return (dispatch, getState) =>
     dispatch(
-      saveNewQuote(identity => createQuote(identity, selectSettings(getState()).defaultTaxPercent)),
+      saveNewQuote(identity =>
+        createQuote(identity, details, selectSettings(getState()).defaultTaxPercent),
+      ),
     );
 }
 
 export function duplicateQuote(quote: Quote): AppThunk<Promise<Quote>> {
   return saveNewQuote(identity => copyQuote(quote, identity));
+}
+
+/** Also deletes the quote's revisions, its sends and their PDFs. */
+export function deleteQuote(quoteId: string): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(waitUntilFullyLoaded());
+    dispatch(quoteDeleted(quoteId));
+    await dispatch(deleteSends({ kind: 'quote', id: quoteId }));
+  };
 }
 
 function updateQuote(quoteId: string, getChanges: (quote: Quote) => QuoteChanges): AppThunk {

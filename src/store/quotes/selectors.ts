@@ -81,9 +81,3 @@ export const selectCurrentRevision = createSelector(
       ? latestRevision
       : undefined,
 );
-
-/** The number of the revision that exporting or sending the draft would use. */
-export function selectDraftRevisionNumber(state: RootState, quoteId: string): number {
-  const latestNumber = selectRevisions(state, quoteId)[0]?.revisionNumber ?? 0;
-  return selectCurrentRevision(state, quoteId) ? latestNumber : latestNumber + 1;
-}

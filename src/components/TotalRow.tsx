@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from './Text';
+import { createThemedStyles, spacing } from './theme';
+
+/** The last row of a `ListSection` of prices. */
+export function TotalRow({ totalText }: { totalText: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessible aria-label={`Total, ${totalText}`} style={styles.row}>
+      <Text variant="bodyStrong">Total</Text>
+      <Text variant="total" align="right" maxFontSizeMultiplier={1.4} style={styles.value}>
+        {totalText}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.accentMuted,
+  },
+  value: { flexGrow: 1, flexShrink: 1 },
+}));

@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { FormTextField } from '../../../components/FormTextField';
+import type { DecimalValue } from '../../../domain/money';
+import { formatDecimal } from '../../../domain/settings';
+import { FormSheet } from '../FormSheet';
+
+interface DecimalSheetProps<Value> {
+  title: string;
+  label: string;
+  hint: string;
+  prefix?: string;
+  suffix?: string;
+  /** Null is an empty field. */
+  value: DecimalValue | null;
+  schema: z.ZodType<Value, string>;
+  onSubmit: (value: Value) => void;
+  onClose: () => void;
+}
+
+export function DecimalSheet<Value>({
+  title,
+  value,
+  schema,
+  onSubmit,
+  onClose,
+  ...fieldProps
+}: DecimalSheetProps<Value>): ReactNode {
+  const form = useForm<{ decimal: string }, unknown, { decimal: Value }>({
+    resolver: zodResolver(z.object({ decimal: schema })),
+    defaultValues: { decimal: value === null ? '' : formatDecimal(value) },
+  });
+  return (
+    <FormSheet
+      title={title}
+      form={form}
+      onSubmit={({ decimal }) => onSubmit(decimal)}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={form.control}
+        name="decimal"
+        kind="decimal"
+        autoFocus
+        {...fieldProps}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { InlineMessage } from '../../../components/InlineMessage';
+import { Text } from '../../../components/Text';
+import { spacing } from '../../../components/theme';
+import { formatMoney } from '../../../domain/money';
+import { formatTopCount, type PricedQuote } from '../../../domain/quote';
+import { QuoteActions } from '../QuoteActions';
+
+/** The live total, or the reason why there is no complete one, above Export and Send. */
+export function QuoteFooter({ pricedQuote }: { pricedQuote: PricedQuote }): ReactNode {
+  const { quote, lines, totals, currency, blockingMessage } = pricedQuote;
+  return (
+    <>
+      {blockingMessage === null ? (
+        <View accessible style={styles.summary}>
+          <Text variant="caption" tone="secondary">
+            Total for {formatTopCount(lines)}
+          </Text>
+          <Text variant="title" align="right" maxFontSizeMultiplier={1.3} style={styles.total}>
+            {formatMoney(totals.total, currency)}
+          </Text>
+        </View>
+      ) : (
+        <InlineMessage tone={lines.length === 0 ? 'neutral' : 'danger'} message={blockingMessage} />
+      )}
+      <QuoteActions quoteId={quote.id} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  total: { flexGrow: 1, flexShrink: 1 },
+});
