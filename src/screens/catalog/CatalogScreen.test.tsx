@@ -1,11 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { screen } from '@testing-library/react-native';
 import { pressButton, pressByRole, renderApp, restartApp } from '../../../dev/testing/renderApp';
-import {
-  listShownShadeNames,
-  openCatalog,
-  searchForShade,
-} from '../../../dev/testing/shadeScreens';
+import { listShownShadeNames, openCatalog, searchForShade } from '../../../dev/testing/catalog';
 import { DEFAULT_PRICING_SETTINGS } from '../../domain/pricing';
 
 jest.useFakeTimers();

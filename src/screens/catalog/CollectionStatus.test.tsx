@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes';
 import { createTestProject } from '../../../dev/fixtures/project';
 import { advanceTime, pressButton, pressByRole, restartApp } from '../../../dev/testing/renderApp';
-import { listShownShadeNames, openCatalog } from '../../../dev/testing/shadeScreens';
+import { listShownShadeNames, openCatalog } from '../../../dev/testing/catalog';
 import { DEFAULT_PRICING_SETTINGS } from '../../domain/pricing';
 import { REQUEST_TIMEOUT_MS } from '../../services/api';
 

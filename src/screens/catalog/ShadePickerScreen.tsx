@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InlineMessage } from '../../components/InlineMessage';
 import { StackScreen } from '../../components/StackScreen';
@@ -47,6 +48,7 @@ function ShadePicker({ project }: { project: Project }): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { currentShade, blockingMessage, formatShadeTotal, applyShade } = useShadeChoice(project);
+  const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
   const selectedIds = useMemo(() => [project.shadeId], [project.shadeId]);
   return (
     <StackScreen
@@ -54,7 +56,7 @@ function ShadePicker({ project }: { project: Project }): ReactElement {
       onBack={() => navigation.goBack()}
       header={
         <>
-          {currentShade && (
+          {currentShade && !isTyping && (
             <CurrentShade shade={currentShade} totalText={formatShadeTotal(currentShade)} />
           )}
           <InlineMessage message={blockingMessage} />

@@ -1,14 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { createTestProject } from '../../../dev/fixtures/project';
+import type { LaunchOptions } from '../../../dev/testing/launchStore';
+import { openDesigner } from '../../../dev/testing/openDesigner';
 import { pressButton, pressByRole } from '../../../dev/testing/renderApp';
-import { openShadeTab } from '../../../dev/testing/shadeScreens';
 
 jest.useFakeTimers();
 
 const THREE_PREFERRED_SHADES = { favoriteShadeIds: ['s431', 's502'], recentShadeIds: ['s214'] };
 
-async function openComparison(options?: Parameters<typeof openShadeTab>[0]) {
-  await openShadeTab(options);
+async function openComparison(project = createTestProject(), options: LaunchOptions = {}) {
+  await openDesigner(project, 'Shade', options);
   await pressButton('Compare shades');
 }
 
@@ -21,7 +22,7 @@ function listComparedNames() {
 }
 
 test('starts with the current shade, then favourites, then recent shades', async () => {
-  await openComparison({ settings: THREE_PREFERRED_SHADES });
+  await openComparison(createTestProject(), { settings: THREE_PREFERRED_SHADES });
 
   expect(listComparedNames()).toEqual(['Alpine White', 'Verde Alpi', 'Lido', 'Warm Dune']);
 });
@@ -36,13 +37,13 @@ test('shows each total and how much more it costs', async () => {
 });
 
 test('shows how much less a cheaper shade costs', async () => {
-  await openComparison({ project: createTestProject({ shadeId: 's412' }) });
+  await openComparison(createTestProject({ shadeId: 's412' }));
 
   expect(listCardLabels()).toContain('Alpine White, AC-101, $4,200.00, −$1,440.00');
 });
 
 test('shows no difference from a shade that is not in the collection', async () => {
-  await openComparison({ project: createTestProject({ shadeId: 'unknown' }) });
+  await openComparison(createTestProject({ shadeId: 'unknown' }));
 
   expect(listCardLabels()).toContain('Alpine White, AC-101, $4,200.00');
 });
@@ -57,7 +58,7 @@ test('one tap applies a shade and returns to the Designer', async () => {
 });
 
 test('removes a shade from its card', async () => {
-  await openComparison({ settings: THREE_PREFERRED_SHADES });
+  await openComparison(createTestProject(), { settings: THREE_PREFERRED_SHADES });
 
   await pressButton('Remove Lido');
 
@@ -82,7 +83,7 @@ test('replaces a shade through the grid', async () => {
 });
 
 test('refuses a fifth shade with a message', async () => {
-  await openComparison({ settings: THREE_PREFERRED_SHADES });
+  await openComparison(createTestProject(), { settings: THREE_PREFERRED_SHADES });
   await pressButton('Add or change shades');
 
   await pressByRole('checkbox', /^Calacatta Mist/);

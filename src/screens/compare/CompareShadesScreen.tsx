@@ -2,6 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { StackScreen } from '../../components/StackScreen';
@@ -18,6 +19,9 @@ import { CARD_GAP, getCardLayout } from './cardLayout';
 import { ComparedShadesSheet } from './ComparedShadesSheet';
 import { ComparisonCard } from './ComparisonCard';
 
+/** The title bar, the footer and the padding around the cards. */
+const SCREEN_FRAME_HEIGHT = 152;
+
 function ShadeComparison({ project }: { project: Project }): ReactElement {
   const navigation = useNavigation();
   const collection = useAppSelector(selectCollection);
@@ -31,8 +35,15 @@ function ShadeComparison({ project }: { project: Project }): ReactElement {
     ]),
   );
   const [isChoosing, setIsChoosing] = useState(false);
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
   const [availableWidth, setAvailableWidth] = useState(windowWidth - 2 * spacing.screen);
+  const insets = useSafeAreaInsets();
+  const availableHeight = windowHeight - insets.top - insets.bottom - SCREEN_FRAME_HEIGHT;
+  const cardLayout = getCardLayout(
+    { width: availableWidth, height: availableHeight },
+    shades.length,
+    fontScale,
+  );
   const canRemove = shades.length > COMPARED_SHADE_COUNT.min;
 
   function describeDifference(shade: Shade): string | null {
@@ -68,7 +79,7 @@ function ShadeComparison({ project }: { project: Project }): ReactElement {
             project={project}
             collection={collection}
             shade={shade}
-            {...getCardLayout(availableWidth, shades.length, fontScale)}
+            layout={cardLayout}
             totalText={formatShadeTotal(shade)}
             differenceText={describeDifference(shade)}
             onApply={() => applyShade(shade)}

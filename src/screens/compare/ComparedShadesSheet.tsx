@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { InlineMessage } from '../../components/InlineMessage';
@@ -29,9 +30,12 @@ export function ComparedShadesSheet({
 }: ComparedShadesSheetProps): ReactElement {
   const [shades, setShades] = useState(initialShades);
   const [wasLimitReached, setWasLimitReached] = useState(false);
+  // Above the keyboard, the footer would leave no room for the results.
+  const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
   const hasEnoughShades = shades.length >= MIN_COUNT;
 
   const toggleShade = useStableCallback((shade: Shade) => {
+    Keyboard.dismiss();
     const otherShades = shades.filter(({ id }) => id !== shade.id);
     const nextShades = otherShades.length < shades.length ? otherShades : [...shades, shade];
     setWasLimitReached(nextShades.length > MAX_COUNT);
@@ -45,33 +49,35 @@ export function ComparedShadesSheet({
       onClose={onClose}
       scrollable={false}
       footer={
-        <>
-          <InlineMessage
-            message={
-              wasLimitReached ? `You can compare ${MAX_COUNT} shades. Remove one first.` : null
-            }
-          />
-          <ScrollRow>
-            {shades.map(shade => (
-              <Chip
-                key={shade.id}
-                label={shade.name}
-                aria-label={`Remove ${shade.name}`}
-                icon={X}
-                onPress={() => toggleShade(shade)}
-              />
-            ))}
-          </ScrollRow>
-          <Button
-            label={
-              hasEnoughShades
-                ? `Compare ${shades.length} shades`
-                : `Choose at least ${MIN_COUNT} shades`
-            }
-            disabled={!hasEnoughShades}
-            onPress={() => onConfirm(shades)}
-          />
-        </>
+        !isTyping && (
+          <>
+            <InlineMessage
+              message={
+                wasLimitReached ? `You can compare ${MAX_COUNT} shades. Remove one first.` : null
+              }
+            />
+            <ScrollRow>
+              {shades.map(shade => (
+                <Chip
+                  key={shade.id}
+                  label={shade.name}
+                  aria-label={`Remove ${shade.name}`}
+                  icon={X}
+                  onPress={() => toggleShade(shade)}
+                />
+              ))}
+            </ScrollRow>
+            <Button
+              label={
+                hasEnoughShades
+                  ? `Compare ${shades.length} shades`
+                  : `Choose at least ${MIN_COUNT} shades`
+              }
+              disabled={!hasEnoughShades}
+              onPress={() => onConfirm(shades)}
+            />
+          </>
+        )
       }
     >
       <View style={styles.browser}>

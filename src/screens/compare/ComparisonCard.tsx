@@ -1,8 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
@@ -12,15 +10,16 @@ import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
 import type { CollectionRecords, Shade } from '../../domain/collection';
 import type { Project } from '../../domain/project';
+import type { CardLayout } from './cardLayout';
 
-const STONE_STRIP_HEIGHT = 36;
+/** A longer total does not fit a phone's card at the usual size. */
+const MAX_DISPLAY_TOTAL_LENGTH = 12;
 
 interface ComparisonCardProps {
   project: Project;
   collection: CollectionRecords;
   shade: Shade;
-  width: number;
-  pictureHeight: number;
+  layout: CardLayout;
   totalText: string;
   /** Null when the project has no priced shade to compare with. */
   differenceText: string | null;
@@ -32,8 +31,7 @@ export function ComparisonCard({
   project,
   collection,
   shade,
-  width,
-  pictureHeight,
+  layout: { width, sceneHeight, stoneHeight },
   totalText,
   differenceText,
   onApply,
@@ -42,39 +40,46 @@ export function ComparisonCard({
   const isCurrent = shade.id === project.shadeId;
   const projectInShade = useMemo(() => ({ ...project, shadeId: shade.id }), [project, shade.id]);
   const comparisonText = isCurrent ? 'Current shade' : differenceText;
+  const codeText = shade.active ? shade.articleCode : `${shade.articleCode} · Discontinued`;
+  const actionLabel = isCurrent ? 'Keep' : 'Use';
   return (
     <Card style={{ width }}>
       <SceneThumbnail
         project={projectInShade}
         collection={collection}
         width={width}
-        height={pictureHeight}
+        height={sceneHeight}
+        focus="shade"
+        detail="full"
       />
       <Swatch
         imageReference={shade.swatchUrl}
         colorHex={shade.colorHex}
         radius={0}
-        style={{ aspectRatio: width / STONE_STRIP_HEIGHT }}
+        style={{ aspectRatio: width / stoneHeight }}
       />
       <View style={styles.body}>
         <View
           accessible
           role="group"
-          aria-label={[shade.name, shade.articleCode, totalText, comparisonText]
-            .filter(Boolean)
-            .join(', ')}
+          aria-label={[shade.name, codeText, totalText, comparisonText].filter(Boolean).join(', ')}
           style={styles.details}
         >
           <View>
             <Text variant="bodyStrong" numberOfLines={2}>
               {shade.name}
             </Text>
-            <Text variant="caption" tone="secondary">
-              {shade.articleCode}
+            <Text variant="caption" tone={shade.active ? 'secondary' : 'warning'}>
+              {codeText}
             </Text>
           </View>
           <View>
-            <Text variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.total}>
+            <Text
+              variant="title"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={totalText.length > MAX_DISPLAY_TOTAL_LENGTH ? styles.longTotal : styles.total}
+            >
               {totalText}
             </Text>
             {!!comparisonText && (
@@ -84,26 +89,26 @@ export function ComparisonCard({
             )}
           </View>
         </View>
-        {!shade.active && <Badge label="Shade discontinued" tone="warning" />}
-        <Button
-          label={isCurrent ? 'Keep' : 'Use'}
-          aria-label={`${isCurrent ? 'Keep' : 'Use'} ${shade.name}`}
-          icon={isCurrent ? Check : undefined}
-          variant={isCurrent ? 'secondary' : 'primary'}
-          size="compact"
-          onPress={onApply}
-        />
+        <View style={styles.actions}>
+          <Button
+            label={actionLabel}
+            aria-label={`${actionLabel} ${shade.name}`}
+            variant={isCurrent ? 'secondary' : 'primary'}
+            size="compact"
+            onPress={onApply}
+            style={styles.applyButton}
+          />
+          {onRemove && (
+            <IconButton
+              icon={X}
+              iconSize={18}
+              label={`Remove ${shade.name}`}
+              variant="muted"
+              onPress={onRemove}
+            />
+          )}
+        </View>
       </View>
-      {onRemove && (
-        <IconButton
-          icon={X}
-          iconSize={18}
-          label={`Remove ${shade.name}`}
-          variant="floating"
-          onPress={onRemove}
-          style={styles.removeButton}
-        />
-      )}
     </Card>
   );
 }
@@ -112,5 +117,7 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
   details: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xs },
   total: { fontSize: 19, lineHeight: 24 },
-  removeButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  longTotal: { fontSize: 14, lineHeight: 24 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  applyButton: { flex: 1 },
 });

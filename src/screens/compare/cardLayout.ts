@@ -1,19 +1,37 @@
 import { spacing } from '../../components/theme';
+import { clampToRange } from '../../domain/range';
 
 export const CARD_GAP = spacing.md;
 
 const MIN_CARD_WIDTH = 140;
-const PICTURE_ASPECT_RATIO = 4 / 3;
+/** A card's texts and buttons at the default text size. */
+const CARD_BODY_HEIGHT = 162;
+/** The height of the scene and the stone together, as multiples of the card's width. */
+const MEDIA_HEIGHT_RATIO = { min: 0.7, max: 1.85 };
+const SCENE_HEIGHT_FRACTION = 0.76;
 
-/** One row where all cards fit, and otherwise rows of two, or of one for very large text. */
+export interface CardLayout {
+  width: number;
+  sceneHeight: number;
+  stoneHeight: number;
+}
+
+/**
+ * Uses one row where all cards fit, and otherwise rows of two, or of one for very large text.
+ * The pictures take the height that is left, so that the cards are seen without scrolling.
+ */
 export function getCardLayout(
-  availableWidth: number,
+  area: { width: number; height: number },
   cardCount: number,
   fontScale: number,
-): { width: number; pictureHeight: number } {
-  const getWidth = (columnCount: number): number =>
-    Math.floor((availableWidth - CARD_GAP * (columnCount - 1)) / columnCount);
-  const columnCount = [cardCount, 2].find(count => getWidth(count) >= MIN_CARD_WIDTH * fontScale);
-  const width = getWidth(columnCount ?? 1);
-  return { width, pictureHeight: Math.round(width / PICTURE_ASPECT_RATIO) };
+): CardLayout {
+  const divide = (length: number, count: number): number =>
+    Math.floor((length - CARD_GAP * (count - 1)) / count);
+  const columnCount =
+    [cardCount, 2].find(count => divide(area.width, count) >= MIN_CARD_WIDTH * fontScale) ?? 1;
+  const width = divide(area.width, columnCount);
+  const freeHeight = divide(area.height, Math.ceil(cardCount / columnCount)) - CARD_BODY_HEIGHT;
+  const mediaHeight = width * clampToRange(freeHeight / width, MEDIA_HEIGHT_RATIO);
+  const sceneHeight = Math.round(mediaHeight * SCENE_HEIGHT_FRACTION);
+  return { width, sceneHeight, stoneHeight: Math.round(mediaHeight) - sceneHeight };
 }

@@ -1,23 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { Project } from '../../src/domain/project';
 import type { FakeServices } from '../fakes';
-import { createTestProject } from '../fixtures/project';
 import type { LaunchOptions } from './launchStore';
-import { advanceTime, pressButton, pressByRole, renderApp } from './renderApp';
+import { advanceTime, pressByRole, renderApp } from './renderApp';
 
 export async function openCatalog(options: LaunchOptions = {}): Promise<FakeServices> {
   const services = await renderApp(options);
   await pressByRole('tab', 'Catalog');
-  return services;
-}
-
-export async function openShadeTab({
-  project = createTestProject(),
-  ...options
-}: LaunchOptions & { project?: Project } = {}): Promise<FakeServices> {
-  const services = await renderApp({ ...options, projects: [project] });
-  await pressButton(new RegExp(`^${project.name}`));
-  await pressByRole('tab', 'Shade');
   return services;
 }
 
