@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
+import { formatCount } from '../../domain/count';
 import { useAppSelector } from '../../store/hooks';
 import type { RecordKind } from '../../store/persistence/recordTable';
 import { selectUnreadableRecords, type UnreadableRecord } from '../../store/persistence/slice';
@@ -17,7 +18,7 @@ function formatRecordCounts(records: readonly UnreadableRecord[]): string {
   return [...new Set(records.map(record => record.kind))]
     .map(kind => {
       const count = records.filter(record => record.kind === kind).length;
-      return `${count} ${NOUN_BY_KIND[kind]}${count === 1 ? '' : 's'}`;
+      return formatCount(count, NOUN_BY_KIND[kind]);
     })
     .join(', ');
 }
