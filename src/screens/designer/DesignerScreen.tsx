@@ -96,12 +96,12 @@ export function DesignerScreen({ route }: StaticScreenProps<DesignProps>): React
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { backgroundColor: colors.surface },
   sideBySide: { flexDirection: 'row' },
-  // The panel keeps its base height, so a small screen or the keyboard shrinks the scene first.
-  stage: { flexGrow: 3, flexBasis: 0, overflow: 'hidden' },
+  stage: { flexGrow: 1, flexBasis: 0, overflow: 'hidden' },
   bottomPanel: {
     flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 335,
+    flexBasis: 70,
+    // With the keyboard open, the scene gives way so that a field and its message stay in view.
+    minHeight: 310,
     marginTop: -radii.sheet,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

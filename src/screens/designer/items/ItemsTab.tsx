@@ -73,7 +73,7 @@ export function ItemsTab({ projectId, selectedItemId, onSelectItem }: ItemsTabPr
         label={ITEM_KIND_LABELS[kind]}
         options={models}
         selectedId={currentModel?.id ?? null}
-        optionWidth={120}
+        optionWidth={128}
         renderOption={model => (
           <OptionCard
             title={model.name}
