@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles, MOTION_DURATION_MS, radii, sizes, spacing } from './theme';
 import { Touchable } from './Touchable';
@@ -8,6 +9,7 @@ import { Touchable } from './Touchable';
 interface SwitchRowProps {
   title: string;
   subtitle?: string;
+  icon?: IconComponent;
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
@@ -23,6 +25,7 @@ const THUMB_INSET = 2;
 export function SwitchRow({
   title,
   subtitle,
+  icon,
   value,
   onChange,
   disabled,
@@ -47,6 +50,7 @@ export function SwitchRow({
       onPress={() => onChange(!value)}
       style={[styles.row, !flush && styles.paddedRow]}
     >
+      {icon && <Icon icon={icon} tone="accent" />}
       <View style={styles.texts}>
         <Text variant={flush ? 'bodyStrong' : 'body'}>{title}</Text>
         {!!subtitle && (

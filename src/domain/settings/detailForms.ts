@@ -1,15 +1,11 @@
 import { z } from 'zod';
 import { optionalEmailAddressSchema } from '../emailSend';
-import { createDecimalFieldSchema } from '../numberInput';
-import { PERCENT_RANGE } from '../quote';
+import { percentFieldSchema } from '../quote';
+import { createTextSchema } from '../textInput';
 
 const MAX_LINE_LENGTH = 120;
 const MAX_ADDRESS_LENGTH = 200;
 export const MAX_TERMS_LENGTH = 2000;
-
-function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`);
-}
 
 export const senderFormSchema = z.object({
   senderName: createTextSchema(MAX_LINE_LENGTH),
@@ -25,6 +21,6 @@ export const companyFormSchema = z.object({
 });
 
 export const quoteDefaultsFormSchema = z.object({
-  defaultTaxPercent: createDecimalFieldSchema(PERCENT_RANGE),
+  defaultTaxPercent: percentFieldSchema,
   quoteTerms: createTextSchema(MAX_TERMS_LENGTH),
 });

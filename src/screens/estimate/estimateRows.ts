@@ -88,7 +88,7 @@ function createClientRows(context: RowContext): EstimateRow[] {
   const { pricing } = context.settings;
   const { lines } = calculateClientEstimate(context.project, context.collection, pricing);
   return createChargeRows(lines, context, ({ kind, quantity, amount }) => ({
-    arithmetic: `${kind === 'sink' || kind === 'cutout' ? '× ' : ''}${formatQuantity(kind, quantity)}`,
+    arithmetic: `${kind === 'sink' || kind === 'cutout' ? 'Quantity ' : ''}${formatQuantity(kind, quantity)}`,
     value: formatMoney(amount, pricing.currency),
   }));
 }

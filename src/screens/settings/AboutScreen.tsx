@@ -34,10 +34,11 @@ export function AboutScreen(): ReactNode {
           collection.isSample ? 'This is a sample collection, with sample prices.' : undefined
         }
       >
+        <ListRow title="Version" titleTone="secondary" value={String(collection.version)} />
         <ListRow
-          title="Version"
+          title="Published"
           titleTone="secondary"
-          value={`${collection.version} · ${formatDate(collection.publishedAt)}`}
+          value={formatDate(collection.publishedAt)}
         />
         {Object.entries(recordsByTitle).map(([title, records]) => (
           <ListRow

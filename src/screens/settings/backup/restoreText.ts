@@ -1,6 +1,5 @@
 import { MAX_BACKUP_SIZE_MB, type RecordChanges, type RestorePlan } from '../../../domain/backup';
 import { formatCount } from '../../../domain/count';
-import { getQuoteName } from '../../../domain/quote';
 import type { RestoreProblem } from '../../../store/backup/thunks';
 import { PRICE_LIMIT_MESSAGE } from '../messages';
 
@@ -44,7 +43,7 @@ function createCountRow(count: number, noun: string, subtitle?: string): Summary
 
 function createRecordRows(plan: RestorePlan, change: keyof RecordChanges<unknown>): SummaryRow[] {
   const projectNames = plan.projects[change].map(project => project.name);
-  const quoteNames = plan.quotes[change].map(getQuoteName);
+  const quoteNames = plan.quotes[change].map(quote => quote.client.name);
   return [
     ...createCountRow(projectNames.length, 'project', listNames(projectNames)),
     ...createCountRow(quoteNames.length, 'quote', listNames(quoteNames)),

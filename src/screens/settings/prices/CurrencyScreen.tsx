@@ -49,7 +49,9 @@ export function CurrencyScreen(): ReactNode {
 
   // A rate belongs to one currency, and carrying it over would misprice everything.
   useEffect(() => {
-    setValue('exchangeRate', currency === pricing.currency ? savedRateText : '');
+    setValue('exchangeRate', currency === pricing.currency ? savedRateText : '', {
+      shouldDirty: true,
+    });
   }, [currency, pricing.currency, savedRateText, setValue]);
 
   async function convertPrices(choice: CurrencyChoice): Promise<void> {

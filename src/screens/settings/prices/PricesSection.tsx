@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Coins from 'lucide-react-native/icons/coins';
+import Eye from 'lucide-react-native/icons/eye';
 import Palette from 'lucide-react-native/icons/palette';
 import Percent from 'lucide-react-native/icons/percent';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -33,6 +34,7 @@ export function PricesSection(): ReactNode {
 
   const clientViewRow = (
     <SwitchRow
+      icon={Eye}
       title="Client view"
       subtitle="Shows selling prices only"
       value={isClientView}

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider } from '../../../components/Divider';
@@ -14,6 +14,8 @@ import { describeShadePrice, type OverridablePrice } from './priceOverrides';
 interface ShadePriceListProps {
   shades: Shade[];
   pricing: PricingSettings;
+  /** The list returns to its top when this changes. */
+  searchKey: string;
   emptyState: ReactElement;
   onPressPrice: (price: OverridablePrice) => void;
 }
@@ -21,10 +23,13 @@ interface ShadePriceListProps {
 export function ShadePriceList({
   shades,
   pricing,
+  searchKey,
   emptyState,
   onPressPrice,
 }: ShadePriceListProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const listRef = useRef<FlashListRef<Shade>>(null);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [searchKey]);
 
   function renderShade({ item: shade }: { item: Shade }): ReactElement {
     const price = describeShadePrice(shade, pricing);
@@ -51,6 +56,7 @@ export function ShadePriceList({
   return (
     <View style={styles.list}>
       <FlashList
+        ref={listRef}
         data={shades}
         renderItem={renderShade}
         keyExtractor={shade => shade.id}

@@ -90,9 +90,8 @@ export function ShadePricesScreen(): ReactNode {
         </>
       }
     >
-      {/* A new key returns the list to its top. */}
       <ShadePriceList
-        key={`${scope}:${query}`}
+        searchKey={`${scope}:${query}`}
         shades={listedShades}
         pricing={pricing}
         emptyState={renderEmptyState()}
