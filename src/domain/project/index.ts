@@ -6,3 +6,4 @@ export * from './schema';
 export * from './sides';
 export * from './sinkLayout';
 export * from './status';
+export * from './usedRecords';

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { formatCount } from '../count';
 import { formatMoney, formatMoneyDifference, type DecimalValue } from '../money';
 import { formatDecimal } from '../settings';
 import type { Quote } from './schema';
@@ -25,8 +26,10 @@ export function formatPercent(percent: DecimalValue): string {
 
 /** `48 tops` */
 export function formatTopCount(lines: readonly { quantity: number }[]): string {
-  const topCount = lines.reduce((sum, line) => sum + line.quantity, 0);
-  return topCount === 1 ? '1 top' : `${topCount} tops`;
+  return formatCount(
+    lines.reduce((sum, line) => sum + line.quantity, 0),
+    'top',
+  );
 }
 
 /** The rows above the total. A discount or tax of 0% has none. */

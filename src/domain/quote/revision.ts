@@ -1,5 +1,5 @@
-import { findRecord, type Collection } from '../collection';
-import type { Project } from '../project';
+import type { Collection } from '../collection';
+import { pickUsedRecords } from '../project';
 import type { Settings } from '../settings';
 import type { PricedQuote } from './pricedQuote';
 import type { IssuedLine, QuoteContent, QuoteRevision } from './schema';
@@ -19,22 +19,6 @@ const UNPRINTED_KEYS = new Set([
   'price',
 ]);
 
-function pickUsedRecords(collection: Collection, projects: readonly Project[]): Collection {
-  const pickRecords = <T extends { id: string }>(
-    records: T[],
-    key: 'shadeId' | 'sinkId' | 'edgeProfileId',
-  ): T[] =>
-    [...new Set(projects.map(project => project[key]))].flatMap(
-      id => findRecord(records, id) ?? [],
-    );
-  return {
-    ...collection,
-    shades: pickRecords(collection.shades, 'shadeId'),
-    sinks: pickRecords(collection.sinks, 'sinkId'),
-    edges: pickRecords(collection.edges, 'edgeProfileId'),
-  };
-}
-
 /** Copies everything that the document of `pricedQuote` prints. Throws for a blocked quote. */
 export function createQuoteContent(
   pricedQuote: PricedQuote,
@@ -51,6 +35,7 @@ export function createQuoteContent(
         ? [{ project, label, quantity, unitTotal: unitTotal.toFixed(), total: total.toFixed() }]
         : [],
   );
+  const projects = lines.map(line => line.project);
   return {
     number: quote.number,
     jobName: quote.jobName,
@@ -67,10 +52,7 @@ export function createQuoteContent(
       total: totals.total.toFixed(),
     },
     currency,
-    collection: pickUsedRecords(
-      collection,
-      lines.map(line => line.project),
-    ),
+    collection: { ...collection, ...pickUsedRecords(collection, projects) },
     company: { ...settings.company, name: settings.company.name || settings.senderName },
     terms: settings.quoteTerms,
     displayUnit: settings.displayUnit,

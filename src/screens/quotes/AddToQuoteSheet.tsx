@@ -31,9 +31,8 @@ function describeQuote(quote: Quote, projectId: string): string {
     return `Full: a quote holds up to ${MAX_QUOTE_LINE_COUNT} lines`;
   }
   const hasProject = quote.lines.some(line => line.projectId === projectId);
-  return [quote.jobName, formatTopCount(quote.lines), hasProject && 'Has this top already']
-    .filter(Boolean)
-    .join(' · ');
+  const description = [quote.jobName, formatTopCount(quote.lines)].filter(Boolean).join(' · ');
+  return hasProject ? `${description}\nAlready has this top` : description;
 }
 
 export function AddToQuoteSheet({

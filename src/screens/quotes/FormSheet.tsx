@@ -39,7 +39,7 @@ export function FormSheet<Values extends FieldValues, Output>({
           {onRemove && (
             <Button
               label="Remove"
-              variant="dangerText"
+              variant="secondary"
               onPress={() => {
                 sheetProps.onClose();
                 onRemove();

@@ -1,4 +1,5 @@
 import { findRecord, type CollectionRecords } from '../../domain/collection';
+import { formatCount } from '../../domain/count';
 import { formatSize, type DisplayUnit } from '../../domain/length';
 import type { Project } from '../../domain/project';
 
@@ -14,6 +15,6 @@ export function describeTop(
 }
 
 export function describeQuoteDocument(lineCount: number, includePrices: boolean): string {
-  const drawings = lineCount === 1 ? '1 drawing' : `${lineCount} drawings`;
+  const drawings = formatCount(lineCount, 'drawing');
   return includePrices ? `Quote and ${drawings}` : `Schedule and ${drawings}, no prices`;
 }

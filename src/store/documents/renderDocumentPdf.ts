@@ -12,7 +12,7 @@ import type { AppThunk } from '../types';
 import { MAX_PDF_SIZE_BYTES, PdfTooLargeError } from './errors';
 
 /** The rest of the size limit is for the lines and text of a quote's 100 drawings. */
-const IMAGE_BUDGET_BYTES = MAX_PDF_SIZE_BYTES * 0.45;
+const IMAGE_BUDGET_BYTES = MAX_PDF_SIZE_BYTES * 0.4;
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
 
 async function readDataUri(files: FileSystem, reference: string, version: number): Promise<string> {

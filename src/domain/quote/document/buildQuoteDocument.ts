@@ -9,7 +9,7 @@ import {
 import { layoutLines, layoutParagraph } from '../../drawing';
 import type { SvgPicture } from '../../svg';
 import { formatRevisionName } from '../quoteText';
-import type { QuoteRevision } from '../schema';
+import type { IssuedLine, QuoteRevision } from '../schema';
 import { layoutLetterhead } from './letterhead';
 import { paginateSections } from './paginate';
 import { layoutSchedule, layoutServices } from './schedule';
@@ -84,27 +84,39 @@ function layoutFooter(
   ];
 }
 
+export function buildLineDrawingPage(
+  revision: QuoteRevision,
+  { project, label, quantity }: IssuedLine,
+  { lineNumber, ...pageNumbers }: { lineNumber: number; pageNumber: number; pageCount: number },
+): PrintPage {
+  const { collection, displayUnit, paperSize } = revision.content;
+  return buildDrawingPage({
+    project,
+    collection,
+    displayUnit,
+    paperSize,
+    date: revision.issueDate,
+    quantity,
+    label: [label, `${formatReference(revision)} · Line ${lineNumber}`].filter(Boolean).join('\n'),
+    ...pageNumbers,
+  });
+}
+
 /** The schedule of tops, then one drawing for each line. It reads nothing but `revision`. */
 export function buildQuoteDocument(
   revision: QuoteRevision,
   options: QuoteDocumentOptions,
 ): PrintDocument {
-  const { lines, collection, displayUnit, paperSize } = revision.content;
+  const { lines, paperSize } = revision.content;
   const schedulePictures = layoutSchedulePages(revision, options);
   const pageCount = schedulePictures.length + lines.length;
   const schedulePages = schedulePictures.map((pictures, index): PrintPage => {
     const footer = layoutFooter(revision, options, formatPageNumber(index + 1, pageCount));
     return [...pictures, ...footer].flatMap(picture => picture.nodes);
   });
-  const drawingPages = lines.map(({ project, label, quantity }, index) =>
-    buildDrawingPage({
-      project,
-      collection,
-      displayUnit,
-      paperSize,
-      date: revision.issueDate,
-      quantity,
-      label: [label, `${formatReference(revision)} · Line ${index + 1}`].filter(Boolean).join('\n'),
+  const drawingPages = lines.map((line, index) =>
+    buildLineDrawingPage(revision, line, {
+      lineNumber: index + 1,
       pageNumber: schedulePages.length + index + 1,
       pageCount,
     }),

@@ -1,5 +1,6 @@
 import { placePicture, PRINT_COLORS } from '../../documents';
 import {
+  COLUMN_GAP,
   createPicture,
   layoutTableRow,
   measureTextWidth,
@@ -8,7 +9,7 @@ import {
   type TableColumn,
 } from '../../drawing';
 import { formatSize } from '../../length';
-import { formatMoney } from '../../money';
+import { formatMoney, type DecimalValue } from '../../money';
 import { describeCharge, type ChargeKind } from '../../pricing';
 import { getBuiltUpstandSides, getDiscontinuedMessages } from '../../project';
 import { buildScenePicture } from '../../scene';
@@ -21,13 +22,15 @@ const PICTURE_SIZE_PT = { width: 78, height: 46 };
 const NUMBER_COLUMN_WIDTH_PT = 28;
 const PICTURE_COLUMN_WIDTH_PT = PICTURE_SIZE_PT.width + 12;
 const QUANTITY_COLUMN_WIDTH_PT = 36;
-const MIN_AMOUNT_COLUMN_WIDTH_PT = 90;
+const MIN_AMOUNT_TEXT_WIDTH_PT = 80;
 const ROW_PADDING_PT = 5;
 
-/** Wide enough for the subtotal, and so for every amount in the column. */
-function measureAmountColumn({ totals, currency }: QuoteContent): number {
-  const textWidth = measureTextWidth(formatMoney(totals.subtotal, currency), TEXT_STYLES.name);
-  return Math.max(MIN_AMOUNT_COLUMN_WIDTH_PT, textWidth + 8);
+/** Wide enough for the largest of `amounts`, so that no amount wraps. */
+function createAmountColumn(amounts: readonly DecimalValue[], currency: string): TableColumn {
+  const textWidths = amounts.map(amount =>
+    measureTextWidth(formatMoney(amount, currency), TEXT_STYLES.name),
+  );
+  return { width: Math.max(MIN_AMOUNT_TEXT_WIDTH_PT, ...textWidths) + COLUMN_GAP, align: 'end' };
 }
 
 function layoutHeader(headings: readonly string[], columns: readonly TableColumn[]): SvgPicture {
@@ -46,9 +49,9 @@ function createDescriptionCells(
     describeCharge(kind, project, collection, displayUnit);
   const sinkCountText = project.sinkCount > 1 ? `${project.sinkCount} × ` : '';
   const details = [
-    `Edge ${describe('edge')}`,
-    ...(getBuiltUpstandSides(project).length > 0 ? [`Upstand ${describe('upstand')}`] : []),
-    project.sinkId === null ? 'No sink' : `Sink ${sinkCountText}${describe('sink')}`,
+    `Edge · ${describe('edge')}`,
+    ...(getBuiltUpstandSides(project).length > 0 ? [`Upstand · ${describe('upstand')}`] : []),
+    project.sinkId === null ? 'No sink' : `Sink · ${sinkCountText}${describe('sink')}`,
   ];
   const sizeText = formatSize(
     [project.lengthMm, project.depthMm, project.thicknessMm],
@@ -87,23 +90,37 @@ function layoutPicturedRow(text: SvgPicture, scene: SvgPicture, id: string): Svg
   ]);
 }
 
+function listScheduleColumns(
+  content: QuoteContent,
+  width: number,
+  includePrices: boolean,
+): TableColumn[] {
+  const { lines, currency } = content;
+  const amountKeys = includePrices ? (['unitTotal', 'total'] as const) : [];
+  const leftColumns = [{ width: NUMBER_COLUMN_WIDTH_PT }, { width: PICTURE_COLUMN_WIDTH_PT }];
+  const rightColumns: TableColumn[] = [
+    { width: QUANTITY_COLUMN_WIDTH_PT, align: 'end' },
+    ...amountKeys.map(key =>
+      createAmountColumn(
+        lines.map(line => line[key]),
+        currency,
+      ),
+    ),
+  ];
+  const fixedWidth = [...leftColumns, ...rightColumns].reduce(
+    (sum, column) => sum + column.width,
+    0,
+  );
+  const textColumn = { width: (width - fixedWidth) / 2 };
+  return [...leftColumns, textColumn, textColumn, ...rightColumns];
+}
+
 export function layoutSchedule(
   content: QuoteContent,
   width: number,
   includePrices: boolean,
 ): Section {
-  const amountHeadings = includePrices ? ['EACH', 'AMOUNT'] : [];
-  const amountWidth = measureAmountColumn(content);
-  const fixedWidth = NUMBER_COLUMN_WIDTH_PT + PICTURE_COLUMN_WIDTH_PT + QUANTITY_COLUMN_WIDTH_PT;
-  const textWidth = (width - fixedWidth - amountHeadings.length * amountWidth) / 2;
-  const columns: TableColumn[] = [
-    { width: NUMBER_COLUMN_WIDTH_PT },
-    { width: PICTURE_COLUMN_WIDTH_PT },
-    { width: textWidth },
-    { width: textWidth },
-    { width: QUANTITY_COLUMN_WIDTH_PT, align: 'end' },
-    ...amountHeadings.map(() => ({ width: amountWidth, align: 'end' as const })),
-  ];
+  const columns = listScheduleColumns(content, width, includePrices);
   const rows = content.lines.map((line, index) => {
     const amountCells = [
       [{ text: formatMoney(line.unitTotal, content.currency), style: TEXT_STYLES.body }],
@@ -119,21 +136,29 @@ export function layoutSchedule(
     const scene = buildScenePicture(line.project, content.collection, {
       aspectRatio: PICTURE_SIZE_PT.width / PICTURE_SIZE_PT.height,
       detail: 'thumbnail',
+      focus: 'size',
       idPrefix: 'scene',
     });
     const text = layoutTableRow(cells, { columns, rowPadding: 0, ruleColor: 'none' });
     return layoutPicturedRow(text, scene, `line-${index}`);
   });
-  const headings = ['LINE', '', 'TOP', 'SPECIFICATION', 'QTY', ...amountHeadings];
+  const headings = [
+    'LINE',
+    '',
+    'TOP',
+    'SPECIFICATION',
+    'QTY',
+    ...(includePrices ? ['EACH', 'AMOUNT'] : []),
+  ];
   return { header: layoutHeader(headings, columns), rows };
 }
 
 export function layoutServices(content: QuoteContent, width: number): Section {
-  const amountWidth = measureAmountColumn(content);
-  const columns: TableColumn[] = [
-    { width: width - amountWidth },
-    { width: amountWidth, align: 'end' },
-  ];
+  const amountColumn = createAmountColumn(
+    content.serviceLines.map(line => line.amount),
+    content.currency,
+  );
+  const columns = [{ width: width - amountColumn.width }, amountColumn];
   return {
     header: layoutHeader(['SERVICES', 'AMOUNT'], columns),
     rows: content.serviceLines.map(({ label, amount }) =>

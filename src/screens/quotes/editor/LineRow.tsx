@@ -48,6 +48,7 @@ function LineRowView({ quoteId, line, lineNumber, currency, onEdit }: LineRowPro
             .join(', ')}
           accessibilityHint="Opens the design"
           disabled={!project}
+          disabledStyle={styles.deletedDesign}
           onPress={() => navigation.navigate('Designer', { projectId })}
           style={styles.design}
         >
@@ -118,6 +119,7 @@ const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   design: { flex: 1 },
+  deletedDesign: { opacity: 1 },
   amounts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

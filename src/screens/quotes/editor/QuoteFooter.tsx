@@ -4,19 +4,29 @@ import { InlineMessage } from '../../../components/InlineMessage';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../components/theme';
 import { formatMoney } from '../../../domain/money';
-import { formatTopCount, type PricedQuote } from '../../../domain/quote';
+import { formatTopCount, isPriceChanged, type PricedQuote } from '../../../domain/quote';
+import { useAppSelector } from '../../../store/hooks';
+import { selectRevisions } from '../../../store/quotes/selectors';
 import { QuoteActions } from '../QuoteActions';
 
 /** The live total, or the reason why there is no complete one, above Export and Send. */
 export function QuoteFooter({ pricedQuote }: { pricedQuote: PricedQuote }): ReactNode {
   const { quote, lines, totals, currency, blockingMessage } = pricedQuote;
+  const latestRevision = useAppSelector(state => selectRevisions(state, quote.id)[0]);
   return (
     <>
       {blockingMessage === null ? (
         <View accessible style={styles.summary}>
-          <Text variant="caption" tone="secondary">
-            Total for {formatTopCount(lines)}
-          </Text>
+          <View>
+            <Text variant="caption" tone="secondary">
+              Total for {formatTopCount(lines)}
+            </Text>
+            {latestRevision && isPriceChanged(pricedQuote, latestRevision) && (
+              <Text variant="captionMedium" tone="warning">
+                Differs from revision {latestRevision.revisionNumber}
+              </Text>
+            )}
+          </View>
           <Text variant="title" align="right" maxFontSizeMultiplier={1.3} style={styles.total}>
             {formatMoney(totals.total, currency)}
           </Text>

@@ -11,11 +11,11 @@ import { QuoteMenu } from '../QuoteMenu';
 import { QuoteNotFound } from '../QuoteNotFound';
 import { TotalsSection } from '../TotalsSection';
 import { ClientHeading } from './ClientHeading';
+import { ExpiryBanner } from './ExpiryBanner';
 import { LetterheadSection } from './LetterheadSection';
 import { LinesSection } from './LinesSection';
 import { PricingSection } from './PricingSection';
 import { QuoteFooter } from './QuoteFooter';
-import { QuoteNotices } from './QuoteNotices';
 import { RevisionsSection } from './RevisionsSection';
 import { ServicesSection } from './ServicesSection';
 
@@ -41,12 +41,12 @@ export function QuoteScreen({ route }: StaticScreenProps<{ quoteId: string }>): 
       footer={<QuoteFooter pricedQuote={pricedQuote} />}
     >
       <ClientHeading quote={quote} />
-      <QuoteNotices pricedQuote={pricedQuote} />
+      <ExpiryBanner quote={quote} />
       <LinesSection quoteId={quote.id} lines={lines} currency={currency} />
       <ServicesSection quote={quote} currency={currency} />
       <PricingSection quote={quote} />
       <TotalsSection totals={totals} rates={quote} currency={currency} isSample={isSample} />
-      <RevisionsSection quoteId={quote.id} />
+      <RevisionsSection pricedQuote={pricedQuote} />
       <LetterheadSection />
       <QuoteMenu
         quote={isMenuOpen ? quote : null}

@@ -44,7 +44,7 @@ export function TopPickerSheet({ lines, onPick, onClose }: TopPickerSheetProps):
         role="checkbox"
         layout="row"
         title={project.name}
-        subtitle={isInQuote ? `${description} · Already in this quote` : description}
+        subtitle={isInQuote ? `${description}\nAlready in this quote` : description}
         media={<TopThumbnail project={project} collection={collection} />}
         selected={isChosen}
         onPress={() => setChosenProjects(isChosen ? otherProjects : [...otherProjects, project])}

@@ -14,7 +14,7 @@ import { selectCollection } from '../../../store/collection/selectors';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPricedQuote, selectRevisions } from '../../../store/quotes/selectors';
 import { TopThumbnail } from '../TopThumbnail';
-import { listStatusBadges } from './statusBadges';
+import { getStatusBadge } from './statusBadge';
 
 export const QUOTE_CARD_GAP = spacing.md;
 
@@ -42,12 +42,12 @@ export const QuoteCard = memo(function QuoteCardView({
   const numberText = formatQuoteNumber(quote.number);
   const totalText = formatMoney(totals.total, currency);
   const details = [numberText, formatTopCount(lines), formatRelativeDate(quote.updatedAt, today)];
-  const badges = listStatusBadges(pricedQuote, latestRevision, today);
-  const labelParts = [quote.client.name, quote.jobName, ...details, totalText];
+  const badge = getStatusBadge(pricedQuote, latestRevision, today);
+  const labelParts = [quote.client.name, quote.jobName, ...details, totalText, badge.label];
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={[...labelParts, ...badges.map(badge => badge.label)].filter(Boolean).join(', ')}
+        aria-label={labelParts.filter(Boolean).join(', ')}
         onPress={() => onOpen(quoteId)}
         style={styles.content}
       >
@@ -71,9 +71,7 @@ export const QuoteCard = memo(function QuoteCardView({
           </View>
         </View>
         <View style={styles.status}>
-          {badges.map(badge => (
-            <Badge key={badge.label} {...badge} style={styles.badge} />
-          ))}
+          <Badge {...badge} style={styles.badge} />
           <Text variant="headline" tabular align="right" style={styles.total}>
             {totalText}
           </Text>

@@ -8,7 +8,7 @@ import { Touchable } from '../../../components/Touchable';
 import { buildPagePicture } from '../../../domain/documents';
 import { buildDrawing } from '../../../domain/drawing';
 import { formatMoney } from '../../../domain/money';
-import { buildQuoteDocument, type IssuedLine, type QuoteRevision } from '../../../domain/quote';
+import { buildLineDrawingPage, type IssuedLine, type QuoteRevision } from '../../../domain/quote';
 import { describeTop } from '../quoteLabels';
 import { TopSummary } from '../TopSummary';
 import { useLimitedRows } from '../useLimitedRows';
@@ -22,11 +22,11 @@ interface IssuedDrawingProps {
 function IssuedDrawing({ revision, line, onClose }: IssuedDrawingProps): ReactNode {
   const pictures = useMemo(() => {
     const { lines, collection, displayUnit, paperSize } = revision.content;
-    const { pages } = buildQuoteDocument(revision, { includePrices: true });
-    const page = pages[pages.length - lines.length + lines.indexOf(line)];
+    const lineNumber = lines.indexOf(line) + 1;
+    const page = buildLineDrawingPage(revision, line, { lineNumber, pageNumber: 1, pageCount: 1 });
     return {
       drawing: buildDrawing(line.project, collection, displayUnit),
-      sheet: page ? buildPagePicture(page, paperSize) : null,
+      sheet: buildPagePicture(page, paperSize),
     };
   }, [revision, line]);
   return <FullScreenDrawing {...pictures} onClose={onClose} />;

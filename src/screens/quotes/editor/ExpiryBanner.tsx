@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Banner } from '../../../components/Banner';
+import { formatDate } from '../../../domain/dates';
+import {
+  countRemainingDays,
+  DEFAULT_VALIDITY_DAY_COUNT,
+  getCalendarDate,
+  type Quote,
+} from '../../../domain/quote';
+import { useAppDispatch } from '../../../store/hooks';
+import { editQuote } from '../../../store/quotes/drafts';
+import { useToday } from '../../projects/useToday';
+
+export function ExpiryBanner({ quote: { id, expiryDate } }: { quote: Quote }): ReactNode {
+  const dispatch = useAppDispatch();
+  const today = new Date(useToday());
+  const renewedExpiryDate = getCalendarDate(today, DEFAULT_VALIDITY_DAY_COUNT);
+  return (
+    countRemainingDays(expiryDate, today) < 0 && (
+      <Banner
+        tone="warning"
+        message={`Expired on ${formatDate(expiryDate)}.`}
+        action={{
+          label: `Renew for ${DEFAULT_VALIDITY_DAY_COUNT} days`,
+          onPress: () => dispatch(editQuote(id, { expiryDate: renewedExpiryDate })),
+        }}
+      />
+    )
+  );
+}
