@@ -1,29 +1,21 @@
-import { memo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Svg } from 'react-native-svg';
-import { paintParts, type ScenePart } from '../../domain/scene';
 import { formatViewBox, type ViewBox } from '../../domain/svg';
-import { SvgTree } from '../SvgTree';
-import { useDefinitionPrefix } from './useDefinitionPrefix';
 
 interface LayerCanvasProps {
-  parts: ScenePart[];
   bounds: ViewBox;
   /** Points for each scene unit. The camera enlarges the result by the same factor. */
   rasterScale: number;
+  children: ReactElement;
 }
 
-const Part = memo(function PaintedPart({ part, idPrefix }: { part: ScenePart; idPrefix: string }) {
-  return <SvgTree nodes={paintParts([part], idPrefix, 'full')} />;
-});
-
-/** Draws one layer at the size that it has on screen, since a phone makes a bitmap of an `Svg`. */
-export const LayerCanvas = memo(function SceneLayerCanvas({
-  parts,
+/** An `Svg` of the size that its layer has on screen, since a phone makes a bitmap of it. */
+export function LayerCanvas({
   bounds,
   rasterScale,
-}: LayerCanvasProps) {
-  const idPrefix = useDefinitionPrefix();
+  children,
+}: LayerCanvasProps): ReactElement | null {
   const width = Math.ceil(bounds.width * rasterScale);
   const height = Math.ceil(bounds.height * rasterScale);
   if (width === 0 || height === 0) {
@@ -42,13 +34,11 @@ export const LayerCanvas = memo(function SceneLayerCanvas({
   return (
     <View style={[styles.canvas, { width, height, transform }]}>
       <Svg width={width} height={height} viewBox={viewBox}>
-        {parts.map((part, index) => (
-          <Part key={index} part={part} idPrefix={idPrefix} />
-        ))}
+        {children}
       </Svg>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   canvas: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },

@@ -1,73 +1,16 @@
-import { memo, type ReactElement } from 'react';
-import Animated, {
-  useAnimatedStyle,
-  useDerivedValue,
-  type SharedValue,
-} from 'react-native-reanimated';
-import type { Parallax, SceneLayer } from '../../domain/scene';
+import { memo, useMemo } from 'react';
+import { paintParts, type SceneLayer, type ScenePart } from '../../domain/scene';
+import { SvgTree } from '../SvgTree';
+import { createSlot } from './createSlot';
 import { LayerCanvas } from './LayerCanvas';
-import { sceneStyles } from './sceneStyles';
+import { LayerMover, type DragPositions } from './LayerMover';
+import { useDefinitionPrefix } from './useDefinitionPrefix';
 
-/** The `xMm` of each layer during a drag, by key. Empty otherwise. */
-export type DragPositions = SharedValue<Record<string, number>>;
+const PartsSlot = createSlot();
 
-interface MoverProps {
-  layerKey: string;
-  xMm: number;
-  parallax: Parallax;
-  dragPositions: DragPositions;
-  children: ReactElement;
-}
-
-function UprightMover({
-  layerKey,
-  xMm,
-  parallax: { scale },
-  dragPositions,
-  children,
-}: MoverProps): ReactElement {
-  const style = useAnimatedStyle(() => ({
-    transform: [{ translateX: (dragPositions.get()[layerKey] ?? xMm) * scale }],
-  }));
-  return <Animated.View style={[sceneStyles.plane, style]}>{children}</Animated.View>;
-}
-
-/**
- * A shape on the top slants as it moves off centre. Android drops a view's skew, so the shear is
- * applied as its singular value decomposition: a rotation, a stretch and, in a second view, a rotation.
- */
-function FlatMover({
-  layerKey,
-  xMm,
-  parallax: { scale, shear },
-  dragPositions,
-  children,
-}: MoverProps): ReactElement {
-  const motion = useDerivedValue(() => {
-    const shownXMm = dragPositions.get()[layerKey] ?? xMm;
-    const slant = shownXMm * shear;
-    return { translateX: shownXMm * scale, stretch: (slant + Math.sqrt(slant * slant + 4)) / 2 };
-  });
-  const outerStyle = useAnimatedStyle(() => {
-    const { translateX, stretch } = motion.get();
-    return {
-      transform: [
-        { translateX },
-        { rotate: `${Math.atan(1 / stretch)}rad` },
-        { scaleX: stretch },
-        { scaleY: 1 / stretch },
-      ],
-    };
-  });
-  const innerStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${-Math.atan(motion.get().stretch)}rad` }],
-  }));
-  return (
-    <Animated.View style={[sceneStyles.plane, outerStyle]}>
-      <Animated.View style={[sceneStyles.plane, innerStyle]}>{children}</Animated.View>
-    </Animated.View>
-  );
-}
+const Part = memo(function PaintedPart({ part, idPrefix }: { part: ScenePart; idPrefix: string }) {
+  return <SvgTree nodes={paintParts([part], idPrefix, 'full')} />;
+});
 
 interface SceneLayerViewProps {
   layer: SceneLayer;
@@ -75,20 +18,36 @@ interface SceneLayerViewProps {
   dragPositions: DragPositions;
 }
 
+/** A layer's position, its canvas and each of its parts render only when they themselves change. */
 export const SceneLayerView = memo(function PositionedLayer({
   layer,
   rasterScale,
   dragPositions,
 }: SceneLayerViewProps) {
   const { key, parts, bounds, xMm, parallax } = layer;
-  const canvas = <LayerCanvas parts={parts} bounds={bounds} rasterScale={rasterScale} />;
-  if (parallax === null) {
-    return canvas;
-  }
-  const Mover = parallax.shear === 0 ? UprightMover : FlatMover;
-  return (
-    <Mover layerKey={key} xMm={xMm} parallax={parallax} dragPositions={dragPositions}>
-      {canvas}
-    </Mover>
+  const idPrefix = useDefinitionPrefix();
+  const paintedParts = useMemo(
+    () => parts.map((part, index) => <Part key={index} part={part} idPrefix={idPrefix} />),
+    [parts, idPrefix],
   );
+  const canvas = useMemo(
+    () => (
+      <LayerCanvas bounds={bounds} rasterScale={rasterScale}>
+        <PartsSlot.Outlet />
+      </LayerCanvas>
+    ),
+    [bounds, rasterScale],
+  );
+  const positionedCanvas = useMemo(
+    () =>
+      parallax ? (
+        <LayerMover layerKey={key} xMm={xMm} parallax={parallax} dragPositions={dragPositions}>
+          {canvas}
+        </LayerMover>
+      ) : (
+        canvas
+      ),
+    [key, xMm, parallax, dragPositions, canvas],
+  );
+  return <PartsSlot.Provider value={paintedParts}>{positionedCanvas}</PartsSlot.Provider>;
 });

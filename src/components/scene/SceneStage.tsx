@@ -1,7 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useSharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import type { CollectionRecords } from '../../domain/collection';
 import type { DisplayUnit } from '../../domain/length';
 import type { Project } from '../../domain/project';
@@ -18,9 +16,9 @@ import {
 } from '../../domain/scene';
 import { useStableCallback } from '../useStableCallback';
 import { AdjustableTargets } from './AdjustableTargets';
+import { CameraSurface } from './CameraSurface';
 import { SceneDimensions } from './SceneDimensions';
 import { SceneLayerView } from './SceneLayerView';
-import { sceneStyles } from './sceneStyles';
 import { SelectionFrame } from './SelectionFrame';
 import { useCameraMotion } from './useCameraMotion';
 import { useSceneGestures } from './useSceneGestures';
@@ -60,7 +58,7 @@ export function SceneStage(props: SceneContentProps & { viewport: Viewport }): R
   const moveTarget = (itemId: string | null, valueMm: number): void =>
     itemId === null ? props.onMoveSinks(valueMm) : props.onMoveItem(itemId, valueMm);
 
-  const { gesture, isDragging, sinkDragProject } = useSceneGestures(
+  const { touchHandlers, isDragging, sinkDragProject } = useSceneGestures(
     { project, collection, layers, camera, view },
     dragPositions,
     {
@@ -87,35 +85,21 @@ export function SceneStage(props: SceneContentProps & { viewport: Viewport }): R
   const selectedLayer =
     selectedItem && layers.filter(hasTarget).find(layer => layer.target.itemId === selectedItem.id);
 
-  // Undoing the camera lets the dimensions be laid out in points and still travel with the scene.
-  const inverseCamera = {
-    transform: [{ scale: 1 / camera.scale }, { translateX: -camera.x }, { translateY: -camera.y }],
-  };
-
   return (
     <>
-      <GestureDetector gesture={gesture}>
-        <View style={StyleSheet.absoluteFill}>
-          <Animated.View aria-hidden style={[sceneStyles.plane, cameraStyle]}>
-            {layers.map(layer => (
-              <SceneLayerView
-                key={layer.key}
-                layer={layer}
-                rasterScale={rasterScale}
-                dragPositions={dragPositions}
-              />
-            ))}
-            <View style={[sceneStyles.plane, inverseCamera]}>
-              <SceneDimensions
-                project={sinkDragProject ?? project}
-                collection={collection}
-                displayUnit={displayUnit}
-                focus={sinkDragProject && focus !== 'overview' ? 'sink' : focus}
-                camera={camera}
-                viewport={viewport}
-              />
-            </View>
-          </Animated.View>
+      <CameraSurface
+        touchHandlers={touchHandlers}
+        camera={camera}
+        cameraStyle={cameraStyle}
+        layers={layers.map(layer => (
+          <SceneLayerView
+            key={layer.key}
+            layer={layer}
+            rasterScale={rasterScale}
+            dragPositions={dragPositions}
+          />
+        ))}
+        targets={
           <AdjustableTargets
             project={project}
             layers={layers}
@@ -123,8 +107,18 @@ export function SceneStage(props: SceneContentProps & { viewport: Viewport }): R
             displayUnit={displayUnit}
             onAction={handleAction}
           />
-        </View>
-      </GestureDetector>
+        }
+        dimensions={
+          <SceneDimensions
+            project={sinkDragProject ?? project}
+            collection={collection}
+            displayUnit={displayUnit}
+            focus={sinkDragProject && focus !== 'overview' ? 'sink' : focus}
+            camera={camera}
+            viewport={viewport}
+          />
+        }
+      />
       {selectedLayer && !isMoving && (
         <SelectionFrame
           key={selectedLayer.key}

@@ -1,8 +1,9 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { getFinish } from '../../domain/room/finishes';
 import { radii } from '../theme';
 import { SceneStage, type SceneContentProps } from './SceneStage';
+import { useSettledSize } from './useSettledSize';
 
 interface SceneViewProps extends SceneContentProps {
   /** The height that the status bar and floating buttons cover. */
@@ -11,13 +12,7 @@ interface SceneViewProps extends SceneContentProps {
 
 /** The interactive scene. It fills its parent, and draws once it knows its size. */
 export function SceneView({ topInset, ...contentProps }: SceneViewProps): ReactElement {
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const handleLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-    // A covered screen can measure 0. Keeping its last size keeps the scene mounted.
-    if (layout.width > 0 && layout.height > 0) {
-      setSize(layout);
-    }
-  }, []);
+  const { width, height, handleLayout } = useSettledSize();
   // The rounded corners of the panel below overlap the scene.
   const viewport = useMemo(
     () => ({ width, height, topInset, bottomInset: radii.sheet }),

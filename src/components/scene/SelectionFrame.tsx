@@ -16,7 +16,7 @@ import {
 } from '../../domain/scene';
 import { IconButton } from '../IconButton';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
-import type { DragPositions } from './SceneLayerView';
+import type { DragPositions } from './LayerMover';
 
 const OUTLINE_GAP = 5;
 /** The screen's own button stands in the bottom right corner. */
@@ -70,7 +70,7 @@ export function SelectionFrame({
       max: viewport.width - size - spacing.sm,
     }),
     top: clampToRange(frame.y - size * 0.6, {
-      min: viewport.topInset,
+      min: viewport.topInset + spacing.sm,
       max: viewport.height - viewport.bottomInset - CORNER_BUTTON_SPACE - size,
     }),
   };

@@ -1,12 +1,4 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import {
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-  type ComposedGesture,
-  type PanGestureConfig,
-  type TapGestureConfig,
-} from 'react-native-gesture-handler';
 import type { CollectionRecords } from '../../domain/collection';
 import type { Project } from '../../domain/project';
 import {
@@ -25,11 +17,9 @@ import type { ViewBox } from '../../domain/svg';
 import { useHaptics } from '../HapticsProvider';
 import { sizes } from '../theme';
 import { useStableCallback } from '../useStableCallback';
-import type { DragPositions } from './SceneLayerView';
+import type { TouchHandlers } from './CameraSurface';
+import type { DragPositions } from './LayerMover';
 
-/** iOS starts its swipe-back within this distance of the screen's left edge. */
-const SWIPE_BACK_WIDTH = 28;
-const DRAG_THRESHOLD = 5;
 const SNAP_DISTANCE = 7;
 
 export interface SceneSnapshot {
@@ -48,7 +38,7 @@ interface SceneGestureHandlers {
 }
 
 interface SceneGestures {
-  gesture: ComposedGesture;
+  touchHandlers: TouchHandlers;
   isDragging: boolean;
   /** While the sinks are dragged, the project as a drop would leave it. */
   sinkDragProject: Project | null;
@@ -85,10 +75,7 @@ function createGrip(scene: SceneSnapshot, x: number, y: number): Grip | null {
   return { itemId: layer.target.itemId, track, startX: x, mmPerPoint, valueMm: track.startMm };
 }
 
-/**
- * One tap and one pan serve the whole scene. They run on the JavaScript thread, because a drag shows
- * what the edit rules would make of the drop, and they move layers through `dragPositions` alone.
- */
+/** Turns touches into a selection or a drag. A drag shows what the edit rules make of a drop there. */
 export function useSceneGestures(
   scene: SceneSnapshot,
   dragPositions: DragPositions,
@@ -145,23 +132,14 @@ export function useSceneGestures(
     setDragCount(count => count + 1);
   });
 
-  const panConfig = useMemo<PanGestureConfig>(
+  const touchHandlers = useMemo(
     () => ({
-      testID: 'scene-pan',
-      runOnJS: true,
-      maxPointers: 1,
-      hitSlop: { left: -SWIPE_BACK_WIDTH },
-      activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-      onBegin: handleBegin,
-      onUpdate: handleUpdate,
-      onDeactivate: handleEnd,
+      onTap: handleTap,
+      onPanBegin: handleBegin,
+      onPanUpdate: handleUpdate,
+      onPanEnd: handleEnd,
     }),
-    [handleBegin, handleUpdate, handleEnd],
+    [handleTap, handleBegin, handleUpdate, handleEnd],
   );
-  const tapConfig = useMemo<TapGestureConfig>(
-    () => ({ testID: 'scene-tap', runOnJS: true, onActivate: handleTap }),
-    [handleTap],
-  );
-  const gesture = useCompetingGestures(usePanGesture(panConfig), useTapGesture(tapConfig));
-  return { gesture, isDragging, sinkDragProject };
+  return { touchHandlers, isDragging, sinkDragProject };
 }

@@ -29,7 +29,7 @@ const DEPTH_STEP_MM = 100;
 /** With less height than this, as above an open keyboard, only the top is framed. */
 const MIN_ROOM_VIEW_HEIGHT = 150;
 /** Only the corners of the top inset hold buttons, so a mirror may rise into this much of it. */
-const USABLE_INSET_FRACTION = 0.45;
+const USABLE_INSET_FRACTION = 0.5;
 
 function getFramedLength(lengthMm: number): number {
   return FRAMED_LENGTHS_MM.find(framedMm => framedMm >= lengthMm) ?? lengthMm;
@@ -116,14 +116,14 @@ export function getFocusRegion(project: Project, focus: SceneFocus): ViewBox {
     case 'sink':
       return getTopRegion(project, Math.max(project.lengthMm, FRAMED_LENGTHS_MM[0]!));
     case 'size':
-      return getVanityRegion(project, framedLengthMm, 40);
+      return getVanityRegion(project, framedLengthMm, 190);
     case 'overview':
       return getPictureRegion(project, 220);
     case 'room':
     case 'items': {
       const { min, max } = getRoomBounds({ ...project, lengthMm: framedLengthMm });
       return widenRegion(
-        getVanityRegion(project, framedLengthMm, focus === 'room' ? 380 : 120),
+        getVanityRegion(project, framedLengthMm, focus === 'room' ? 420 : 190),
         min,
         max,
       );

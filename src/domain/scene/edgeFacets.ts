@@ -60,3 +60,8 @@ export function listEdgeFacets({ shape, radiusMm }: EdgeShape, thicknessMm: numb
     light,
   }));
 }
+
+/** Tells whether a visible line runs along the top where the edge starts. */
+export function hasCrease({ shape }: EdgeShape): boolean {
+  return shape === 'bevel' || shape === 'cove' || shape === 'ogee';
+}

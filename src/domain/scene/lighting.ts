@@ -1,6 +1,6 @@
 import type { SvgNode } from '../svg';
 import type { GradientStop, Painter } from './painter';
-import { fillPath, formatEllipse } from './paths';
+import { fillPath, formatEllipse, roundCoordinate, strokePath } from './paths';
 import type { ScenePoint } from './projection';
 
 // Light comes from the upper left.
@@ -47,4 +47,24 @@ export function paintSoftShadow(
     [1, SHADOW_COLOR, 0],
   ]);
   return fillPath(formatEllipse(x, y, radiusX, radiusY), fill, opacity);
+}
+
+/** Draws a polished tube of diameter `width` along `d`. */
+export function paintTube(painter: Painter, d: string, metal: Metal, width: number): SvgNode[] {
+  const paintStroke = (color: string, fraction: number, offset: number): SvgNode =>
+    strokePath(d, color, roundCoordinate(width * fraction), {
+      strokeLinecap: 'round',
+      strokeLinejoin: 'round',
+      transform:
+        offset > 0
+          ? `translate(${roundCoordinate(-width * offset)} ${roundCoordinate(-width * offset)})`
+          : undefined,
+    });
+  return painter.isDetailed
+    ? [
+        paintStroke(metal.shade, 1, 0),
+        paintStroke(metal.base, 0.7, 0.08),
+        paintStroke(metal.highlight, 0.24, 0.16),
+      ]
+    : [paintStroke(metal.base, 1.2, 0)];
 }

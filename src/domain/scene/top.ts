@@ -3,21 +3,15 @@ import { SHEET_THICKNESS_MM, type CountertopGeometry } from '../geometry';
 import type { EndSide, ProjectRecords } from '../project';
 import { createSvgNode, type SvgNode, type ViewBox } from '../svg';
 import { createBox, getRight, padBox, roundUpToStep } from './boxes';
-import { listEdgeFacets, SQUARE_EDGE } from './edgeFacets';
+import { hasCrease, SQUARE_EDGE } from './edgeFacets';
 import { COARSE_STEP_MM, createPart, FIXED_POSITION, type SceneLayer } from './layer';
-import { createLightStop, SHADOW_COLOR, WHITE } from './lighting';
+import { SHADOW_COLOR, WHITE } from './lighting';
 import { DOWN, type Painter } from './painter';
 import { fillPath, formatBox, formatFace } from './paths';
 import { getDepthScale, projectHeight, TOP_HEIGHT_MM } from './projection';
+import { paintFinishedEnds, paintFrontEdge, paintSideUpstands } from './topEdges';
 import { getTileEnlargement, listTileRows, paintTiles } from './tiles';
-import {
-  OUTLINE_CLIP_NAME,
-  paintFinishedEnds,
-  paintSideUpstands,
-  paintTopOutline,
-  type TopSection,
-  type TopShape,
-} from './topOutline';
+import { OUTLINE_CLIP_NAME, paintTopOutline, type TopSection, type TopShape } from './topOutline';
 
 export const UNKNOWN_SHADE_COLOR = '#b4b2ae';
 /** A smaller swatch is enlarged, which bounds the number of tiles. */
@@ -121,23 +115,6 @@ function paintSurfaceLight(painter: Painter, input: StoneInput): SvgNode[] {
   ];
 }
 
-function paintEdgeLight(painter: Painter, { section, coveredLengthMm }: StoneInput): SvgNode {
-  const facets = listEdgeFacets(section.edge, section.thicknessMm);
-  const ys = facets.map(({ insetMm, dropMm }) =>
-    projectHeight(TOP_HEIGHT_MM - dropMm, section.depthMm - insetMm),
-  );
-  const box = getTopBox(coveredLengthMm, section);
-  const band = createBox(box.x, ys[0]!, getRight(box), Math.max(...ys) + 0.5);
-  if (!painter.isDetailed) {
-    return fillPath(formatBox(band), SHADOW_COLOR, 0.2);
-  }
-  const stops = facets.map(({ light }, index) =>
-    // The index keeps the two stops of a crease in order where the renderer sorts them.
-    createLightStop(Number(((ys[index]! - band.y) / band.height + index / 1000).toFixed(3)), light),
-  );
-  return fillPath(formatBox(band), painter.defineLinear('edge', DOWN, stops));
-}
-
 function paintBackUpstandLight(painter: Painter, input: StoneInput): SvgNode[] {
   const { section, leftMm, rightMm } = input;
   if (!section.upstandSides.includes('back')) {
@@ -173,7 +150,6 @@ function paintStone(painter: Painter, input: StoneInput): SvgNode[] {
       ),
       ...(shade ? paintTexture(painter, input, shade) : []),
       ...paintSurfaceLight(painter, input),
-      paintEdgeLight(painter, input),
       ...paintBackUpstandLight(painter, input),
     ]),
   ];
@@ -209,6 +185,11 @@ export function buildTopLayer(
         leftMm: -getReach('left'),
         rightMm: getReach('right'),
       }),
+      // Only a crease shows where the front edge meets an end.
+      createPart(
+        paintFrontEdge,
+        hasCrease(section.edge) ? shape : { ...shape, lengthMm: coveredLengthMm + COARSE_STEP_MM },
+      ),
       ...(edgeSides.length > 1 ? [createPart(paintFinishedEnds, shape)] : []),
       ...(geometry.wallSides.length > 0 ? [createPart(paintSideUpstands, shape)] : []),
     ],

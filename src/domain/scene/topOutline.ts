@@ -1,10 +1,10 @@
 import { SHEET_THICKNESS_MM } from '../geometry';
-import { END_SIDES, type EdgeSide, type EndSide, type UpstandSide } from '../project';
+import { type EdgeSide, type EndSide, type UpstandSide } from '../project';
 import type { SvgNode } from '../svg';
 import { listEdgeFacets, type EdgeFacet, type EdgeShape } from './edgeFacets';
-import { SHADOW_COLOR, WHITE } from './lighting';
+import { SHADOW_COLOR } from './lighting';
 import type { Painter } from './painter';
-import { fillPath, formatFace, formatPolyline, strokePath } from './paths';
+import { formatFace, strokePath } from './paths';
 import { projectPoint, TOP_HEIGHT_MM, type RoomPoint } from './projection';
 
 export const OUTLINE_CLIP_NAME = 'outline';
@@ -24,12 +24,12 @@ export interface TopShape {
 }
 
 /** Turns points of the right end into those of `side`. */
-function reflectPoints(points: RoomPoint[], side: EndSide): RoomPoint[] {
+export function reflectPoints(points: RoomPoint[], side: EndSide): RoomPoint[] {
   return side === 'right' ? points : points.map(([xMm, heightMm, zMm]) => [-xMm, heightMm, zMm]);
 }
 
 /** Returns the index of the last facet of an end that can be seen from between the two ends. */
-function findLastVisibleIndex(corner: RoomPoint[]): number {
+export function findLastVisibleIndex(corner: RoomPoint[]): number {
   const [frontX, frontY] = projectPoint(corner[0]!);
   const [backX, backY] = projectPoint([corner[0]![0], TOP_HEIGHT_MM, 0]);
   const distances = corner
@@ -39,7 +39,7 @@ function findLastVisibleIndex(corner: RoomPoint[]): number {
 }
 
 /** Lists the mitre of a finished end, or the cut face of any other, as if it were the right end. */
-function listCornerPoints(shape: TopShape, facets: EdgeFacet[], side: EndSide): RoomPoint[] {
+export function listCornerPoints(shape: TopShape, facets: EdgeFacet[], side: EndSide): RoomPoint[] {
   const isFinished = shape.edgeSides.includes(side);
   return facets.map(({ insetMm, dropMm }) => [
     shape.lengthMm / 2 - (isFinished ? insetMm : 0),
@@ -89,54 +89,4 @@ export function paintTopOutline(painter: Painter, shape: TopShape): SvgNode[] {
   painter.defineClip(OUTLINE_CLIP_NAME, d);
   // The half of this stroke that the stone leaves uncovered separates it from a wall of its colour.
   return [strokePath(d, SHADOW_COLOR, 3, { strokeOpacity: 0.2, strokeLinejoin: 'round' })];
-}
-
-/** Draws the band of the edge profile along each finished end. */
-export function paintFinishedEnds(painter: Painter, shape: TopShape): SvgNode[] {
-  const sides = END_SIDES.filter(side => shape.edgeSides.includes(side));
-  if (sides.length === 0 || !painter.isDetailed) {
-    return [];
-  }
-  const { edge, thicknessMm, upstandSides } = shape.section;
-  const facets = listEdgeFacets(edge, thicknessMm);
-  const corner = listCornerPoints(shape, facets, sides[0]!);
-  const backZMm = upstandSides.includes('back') ? SHEET_THICKNESS_MM : 0;
-  const mitre = corner.slice(0, findLastVisibleIndex(corner) + 1);
-  const back = mitre.map(([xMm, heightMm]): RoomPoint => [xMm, heightMm, backZMm]).reverse();
-  const band = sides.map(side => formatFace(reflectPoints([...mitre, ...back], side))).join('');
-  const highlight = fillPath(band, WHITE, 0.24);
-  if (edge.shape === 'round' || edge.shape === 'bullnose' || edge.shape === 'square') {
-    return [highlight];
-  }
-  const creaseLine = [back[back.length - 1]!, corner[0]!];
-  const crease = sides.map(side =>
-    formatPolyline(reflectPoints(creaseLine, side).map(projectPoint)),
-  );
-  const creaseWidth = edge.shape === 'bevel' ? 1 : 2.4;
-  return [
-    highlight,
-    strokePath(crease.join(''), SHADOW_COLOR, creaseWidth, { strokeOpacity: 0.3 }),
-  ];
-}
-
-/** Shades the inner face, the cap and the front end of each side upstand. */
-export function paintSideUpstands(_painter: Painter, { lengthMm, section }: TopShape): SvgNode[] {
-  const { upstandSides, upstandHeightMm, depthMm, edge, thicknessMm } = section;
-  const sides = END_SIDES.filter(side => upstandSides.includes(side));
-  if (sides.length === 0) {
-    return [];
-  }
-  const endMm = lengthMm / 2;
-  const innerMm = endMm - SHEET_THICKNESS_MM;
-  const capMm = TOP_HEIGHT_MM + upstandHeightMm;
-  const backMm = upstandSides.includes('back') ? SHEET_THICKNESS_MM : 0;
-  const frontMm = depthMm - listEdgeFacets(edge, thicknessMm)[0]!.insetMm;
-  const formatFaces = (points: RoomPoint[]): string =>
-    sides.map(side => formatFace(reflectPoints(points, side))).join('');
-  // prettier-ignore
-  return [
-    fillPath(formatFaces([[innerMm, capMm, backMm], [innerMm, capMm, frontMm], [innerMm, TOP_HEIGHT_MM, frontMm], [innerMm, TOP_HEIGHT_MM, backMm]]), SHADOW_COLOR, 0.22),
-    fillPath(formatFaces([[innerMm, capMm, backMm], [endMm, capMm, backMm], [endMm, capMm, frontMm], [innerMm, capMm, frontMm]]), WHITE, 0.3),
-    fillPath(formatFaces([[innerMm, capMm, frontMm], [endMm, capMm, frontMm], [endMm, TOP_HEIGHT_MM, frontMm], [innerMm, TOP_HEIGHT_MM, frontMm]]), SHADOW_COLOR, 0.1),
-  ];
 }

@@ -1,4 +1,4 @@
-import { formatEllipse, formatRectangle, formatRoundedRectangle } from '../paths';
+import { formatRectangle, roundCoordinate } from '../paths';
 
 /** The fronts of a cabinet in mm, with x from its centre and y down from its upper edge. */
 export interface FrontLayout {
@@ -8,9 +8,11 @@ export interface FrontLayout {
 }
 
 export interface FrontPaths {
-  /** Gaps between fronts and the shadows of handles. */
+  /** Gaps between fronts, and shadows inside panels. The front's outline clips them. */
   recesses: string;
+  /** The centrelines of the handles. */
   handles: string;
+  handleThicknessMm: number;
   /** Sunken panels. */
   panels?: string;
 }
@@ -46,39 +48,37 @@ function formatEach(xsMm: number[], format: (xMm: number) => string): string {
   return xsMm.map(format).join('');
 }
 
+function formatHandle(xMm: number, yMm: number, widthMm: number, heightMm = 0): string {
+  return `M${roundCoordinate(xMm - widthMm / 2)} ${yMm}l${widthMm} ${heightMm}`;
+}
+
 export function formatBarDoors(layout: FrontLayout): FrontPaths {
-  const xsMm = listDoorCenters(layout);
   return {
-    recesses:
-      formatDoorGaps(layout) + formatEach(xsMm, xMm => formatRectangle(xMm - 84, 98, 178, 8)),
-    handles: formatEach(xsMm, xMm => formatRoundedRectangle(xMm - 90, 84, 180, 14, 5)),
+    recesses: formatDoorGaps(layout),
+    handles: formatEach(listDoorCenters(layout), xMm => formatHandle(xMm, 108, 170)),
+    handleThicknessMm: 14,
   };
 }
 
 export function formatDrawers(layout: FrontLayout): FrontPaths {
-  const { widthMm, heightMm } = layout;
-  const xsMm = listDoorCenters(layout);
-  const dividerY = Math.round(heightMm * 0.46);
-  const formatPulls = (offsetMm: number, thicknessMm: number): string =>
-    formatEach(xsMm, xMm =>
-      [Math.round(dividerY * 0.45), dividerY + 62]
-        .map(y => formatRectangle(xMm - 105 + offsetMm / 3, y + offsetMm, 210, thicknessMm))
-        .join(''),
-    );
+  const dividerY = Math.round(layout.heightMm / 2);
   return {
     recesses:
       formatDoorGaps(layout) +
-      formatRectangle(-widthMm / 2, dividerY, widthMm, GAP_MM + 1) +
-      formatPulls(10, 8),
-    handles: formatPulls(0, 10),
+      formatRectangle(-layout.widthMm, dividerY, 2 * layout.widthMm, GAP_MM + 1),
+    handles: formatEach(
+      listDoorCenters(layout),
+      xMm => formatHandle(xMm, 104, 200) + formatHandle(xMm, dividerY + 100, 200),
+    ),
+    handleThicknessMm: 12,
   };
 }
 
 export function formatKnobDoors(layout: FrontLayout): FrontPaths {
-  const xsMm = listLatchXs(layout, 52);
   return {
-    recesses: formatDoorGaps(layout) + formatEach(xsMm, xMm => formatEllipse(xMm + 3, 112, 16)),
-    handles: formatEach(xsMm, xMm => formatEllipse(xMm, 106, 17)),
+    recesses: formatDoorGaps(layout),
+    handles: formatEach(listLatchXs(layout, 52), xMm => formatHandle(xMm, 112, 1)),
+    handleThicknessMm: 32,
   };
 }
 
@@ -99,6 +99,7 @@ export function formatShakerDoors(layout: FrontLayout): FrontPaths {
       formatRectangle(xMm, panelTopMm, panelWidthMm, panelHeightMm),
     ),
     recesses: formatDoorGaps(layout) + panelShadows,
-    handles: formatEach(latchXsMm, xMm => formatRoundedRectangle(xMm - 6, 120, 12, 130, 5)),
+    handles: formatEach(latchXsMm, xMm => formatHandle(xMm, 125, 0, 120)),
+    handleThicknessMm: 13,
   };
 }

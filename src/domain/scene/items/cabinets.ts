@@ -1,7 +1,7 @@
 import { createAssetReference, createSvgNode, type SvgNode } from '../../svg';
 import { createBox, roundUpToStep, uniteBoxes } from '../boxes';
 import { COARSE_STEP_MM, createPart } from '../layer';
-import { BLACK_STEEL, BRASS, SHADOW_COLOR, WHITE, type Metal } from '../lighting';
+import { BLACK_STEEL, BRASS, paintTube, SHADOW_COLOR, WHITE, type Metal } from '../lighting';
 import { DOWN, type Painter } from '../painter';
 import { fillPath, formatPolygon, formatRectangle, strokePath } from '../paths';
 import { getDepthScale, placeOnPlane, projectHeight, projectUprightBox } from '../projection';
@@ -16,12 +16,14 @@ import {
 } from './cabinetFronts';
 import type { ItemDrawing, ItemSize, ModelIdOf } from './types';
 
-export const OAK_TEXTURE = createAssetReference('room/wood-oak.jpg');
+const OAK_TEXTURE = createAssetReference('room/wood-oak.jpg');
 const WALNUT_TEXTURE = createAssetReference('room/wood-walnut.jpg');
 const WOOD_TILE_MM = { width: 620, height: 900 };
 /** The top overhangs the cabinet's front by this much. */
 const OVERHANG_MM = 22;
 const PLINTH_HEIGHT_MM = 95;
+/** Doors are laid out for the width rounded down to this step, an error too small to see. */
+const LAYOUT_STEP_MM = 40;
 const FRONT_CLIP_NAME = 'front';
 
 interface CabinetStyle {
@@ -58,7 +60,7 @@ interface CabinetShape {
 }
 
 /** Draws the cabinet's top, and the side that faces the room's centre, which depend on `xMm`. */
-function paintCarcass(painter: Painter, { section, widthMm, xMm }: CabinetShape): SvgNode[] {
+function paintCarcass(_painter: Painter, { section, widthMm, xMm }: CabinetShape): SvgNode[] {
   const { modelId, topMm, bottomMm, frontHeightMm, zMm } = section;
   const scale = getDepthScale(zMm);
   const halfWidthMm = widthMm / 2;
@@ -84,12 +86,20 @@ function paintCarcass(painter: Painter, { section, widthMm, xMm }: CabinetShape)
     (widthMm - 50) * scale,
     projectHeight(bottomMm, zMm - 35) - projectHeight(lowerMm, zMm),
   );
-  painter.defineClip(FRONT_CLIP_NAME, formatRectangle(-halfWidthMm, 0, widthMm, frontHeightMm));
+
   return [
     fillPath(top, color),
     ...(Math.abs(xMm) > halfWidthMm ? [fillPath(side, carcassColor)] : []),
     ...(lowerMm > bottomMm ? [fillPath(plinth, '#1a222d')] : []),
   ];
+}
+
+function defineFrontOutline(
+  painter: Painter,
+  { widthMm, heightMm }: { widthMm: number; heightMm: number },
+): SvgNode[] {
+  painter.defineClip(FRONT_CLIP_NAME, formatRectangle(-widthMm / 2, 0, widthMm, heightMm));
+  return [];
 }
 
 function paintFlutes(pitchMm: number, halfWidthMm: number, heightMm: number): SvgNode[] {
@@ -157,27 +167,29 @@ function paintFinish(
 }
 
 function paintFronts(
-  _painter: Painter,
-  { section, widthMm }: Omit<CabinetShape, 'xMm'>,
+  painter: Painter,
+  { section, layout }: { section: CabinetSection; layout: FrontLayout },
 ): SvgNode[] {
-  const { doorWidthMm, formatFronts, metal } = STYLE_BY_MODEL[section.modelId];
-  const doorCount = Math.max(1, Math.round(widthMm / doorWidthMm));
-  const { panels, recesses, handles } = formatFronts({
-    widthMm,
-    heightMm: section.frontHeightMm,
-    doorCount,
-  });
+  const { formatFronts, metal } = STYLE_BY_MODEL[section.modelId];
+
+  const { panels, recesses, handles, handleThicknessMm } = formatFronts(layout);
   return [
     placeOnPlane(section.topMm, section.zMm, [
       ...(panels ? [fillPath(panels, SHADOW_COLOR, 0.13)] : []),
-      fillPath(recesses, '#140d06', 0.55),
       createSvgNode('path', {
-        d: handles,
-        fill: metal.base,
-        stroke: metal.highlight,
-        strokeOpacity: 0.7,
-        strokeWidth: 2,
+        d: recesses,
+        fill: '#140d06',
+        fillOpacity: 0.55,
+        clipPath: painter.getUrl(FRONT_CLIP_NAME),
       }),
+      ...painter.paintDetails(() => [
+        strokePath(handles, SHADOW_COLOR, handleThicknessMm, {
+          strokeOpacity: 0.35,
+          strokeLinecap: 'round',
+          transform: 'translate(5 10)',
+        }),
+      ]),
+      ...paintTube(painter, handles, metal, handleThicknessMm),
     ]),
   ];
 }
@@ -202,14 +214,21 @@ export function drawCabinet(
   const frontHeightMm = topMm - (bottomMm === 0 ? PLINTH_HEIGHT_MM : bottomMm);
   const section: CabinetSection = { modelId, topMm, bottomMm, frontHeightMm, zMm };
   const coveredWidthMm = roundUpToStep(widthMm, COARSE_STEP_MM);
+  const layoutWidthMm = widthMm - (widthMm % LAYOUT_STEP_MM);
+  const doorCount = Math.max(1, Math.round(widthMm / STYLE_BY_MODEL[modelId].doorWidthMm));
   const front = projectUprightBox(coveredWidthMm, bottomMm, topMm - bottomMm, zMm);
   const backX = xMm * (1 - getDepthScale(zMm));
   const back = createBox(backX - coveredWidthMm / 2, -topMm, backX + coveredWidthMm / 2, -bottomMm);
   return {
     parts: [
-      createPart(paintCarcass, { section, widthMm, xMm }),
+      createPart(defineFrontOutline, { widthMm, heightMm: frontHeightMm }),
+      // A centred cabinet's carcass is hidden under the top, so its exact width does not show.
+      createPart(paintCarcass, { section, widthMm: xMm === 0 ? layoutWidthMm : widthMm, xMm }),
       createPart(paintFinish, { section, coveredWidthMm }),
-      createPart(paintFronts, { section, widthMm }),
+      createPart(paintFronts, {
+        section,
+        layout: { widthMm: layoutWidthMm, heightMm: frontHeightMm, doorCount },
+      }),
     ],
     frame: projectUprightBox(widthMm, bottomMm, topMm - bottomMm, zMm),
     bounds: uniteBoxes([front, back]),

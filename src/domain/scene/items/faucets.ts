@@ -7,6 +7,7 @@ import {
   CHROME,
   getMetalStops,
   paintSoftShadow,
+  paintTube,
   type Metal,
 } from '../lighting';
 import { ACROSS, type Painter } from '../painter';
@@ -42,18 +43,6 @@ const METAL_BY_MODEL: Record<ModelIdOf<'faucet'>, Metal> = {
   'faucet-arc': BLACK_STEEL,
   'faucet-block': CHROME,
 };
-
-function paintTube(painter: Painter, d: string, metal: Metal, width: number): SvgNode[] {
-  const joins = { strokeLinecap: 'round', strokeLinejoin: 'round' };
-  if (!painter.isDetailed) {
-    return [strokePath(d, metal.base, width + 4, joins)];
-  }
-  return [
-    strokePath(d, metal.shade, width, joins),
-    strokePath(d, metal.base, width * 0.68, { ...joins, transform: 'translate(-2 -1.5)' }),
-    strokePath(d, metal.highlight, width * 0.24, { ...joins, transform: 'translate(-4 -3)' }),
-  ];
-}
 
 /** An upright cylinder that stands at y = 0, wide enough to cover a hole. */
 function formatColumn(x: number, width: number, height: number): string {
