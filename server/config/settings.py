@@ -105,11 +105,14 @@ SEND_RECOVERY_INTERVAL = timedelta(seconds=env.int("SEND_RECOVERY_INTERVAL_SECON
 # Celery
 
 CELERY_BROKER_URL = env.str("REDIS_URL")
-# With no timeouts or with retries, a frozen Redis blocks the request that publishes a task.
 CELERY_BROKER_TRANSPORT_OPTIONS = {
+    # With no timeouts or with retries, a frozen Redis blocks the request that publishes a task.
     "socket_timeout": 2,
     "socket_connect_timeout": 2,
     "max_retries": 0,
+    # With emulation, a worker that holds prefetched tasks can exit when Redis goes away. It is
+    # not needed, because `recover_sends_task` enqueues a lost task again from the database.
+    "ack_emulation": False,
 }
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_PUBLISH_RETRY = False

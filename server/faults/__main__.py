@@ -4,14 +4,13 @@ import signal
 import sys
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import suppress
 from functools import partial
 
 from faults.injection import FaultInjector
 from faults.report import Report, build_report
 from faults.sends import REFUSED_RECIPIENT, PlannedSend, plan_sends, submit_until_accepted
 from local_stack.processes import wait_until
-from local_stack.stack import Stack, run_stack
+from local_stack.stack import Stack, print_log_tails, run_stack
 
 SEND_COUNT = 200
 SEED = 1
@@ -44,6 +43,11 @@ def has_ended(stack: Stack, send: PlannedSend) -> bool:
     return stack.client.get_send_status(send.id).parse_json().get("status") in {"sent", "failed"}
 
 
+def wait_until_ended(stack: Stack, sends: list[PlannedSend]) -> None:
+    for send in sends:
+        wait_until(partial(has_ended, stack, send), f"id={send.id} was sent or failed")
+
+
 def run_faults(stack: Stack) -> Report:
     stack.smtp.delay_seconds = 0.3
     stack.smtp.recipient_replies[REFUSED_RECIPIENT] = "550 Mailbox unavailable"
@@ -53,13 +57,20 @@ def run_faults(stack: Stack) -> Report:
     faults = injector.list_faults()
     sends = plan_sends(SEND_COUNT, SEED)
     batch_size = SEND_COUNT // len(faults)
+    submitted_sends: list[PlannedSend] = []
     for index, (description, inject_fault) in enumerate(faults):
         print(f"Batch {index + 1} of {len(faults)}: {description}", flush=True)
-        run_batch(stack, sends[index * batch_size : (index + 1) * batch_size], inject_fault)
-    # The report counts a send that has not ended as lost.
-    with suppress(TimeoutError):
-        wait_until(lambda: all(has_ended(stack, send) for send in reversed(sends)), "all ended")
-    return build_report(stack, sends, injector.interruption_counts)
+        batch = sends[index * batch_size : (index + 1) * batch_size]
+        run_batch(stack, batch, inject_fault)
+        submitted_sends += batch
+        try:
+            # Otherwise the next fault's restart could hide a failure to recover from this one.
+            wait_until_ended(stack, batch)
+        except TimeoutError:
+            # The report counts each send that has not ended as lost.
+            print_log_tails(stack.directory)
+            break
+    return build_report(stack, submitted_sends, injector.interruption_counts)
 
 
 def main() -> int:

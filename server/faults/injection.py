@@ -17,7 +17,6 @@ class FaultInjector:
         self.interruption_counts: Counter[str] = Counter()
 
     def list_faults(self) -> list[tuple[str, Callable[[], None]]]:
-        """Ends with Redis faults, so that no later restart hides a worker that stays idle."""
         return [
             ("kill the worker", self.kill_worker),
             ("restart Redis", self.restart_redis),

@@ -41,6 +41,7 @@ class Stack:
             "REDIS_URL": f"redis://{LOOPBACK}:{self.redis_port}/0",
             "EMAIL_URL": f"smtp://{LOOPBACK}:{self.smtp.port}",
             "SENTRY_DSN": "",
+            "TMPDIR": str(directory),
             **variables,
         }
         python = [sys.executable, "-m"]
