@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import type { Collection } from '../collection';
+import { pickUsedRecords } from '../project';
 import { decodeRecord, encodeRecord, type RecordFormat } from '../storedRecord';
 import { BACKUP_FILE_TYPE, backupSchema, type Backup, type UserData } from './schema';
-import { pickUsedRecords } from './usedRecords';
 
 export const MAX_BACKUP_SIZE_MB = 50;
 export const MAX_BACKUP_SIZE_BYTES = MAX_BACKUP_SIZE_MB * 1024 * 1024;
@@ -13,13 +13,15 @@ const BYTE_ORDER_MARK = /^\uFEFF/;
 export type BackupFileProblem = 'notBackup' | 'damaged' | 'newerVersion' | 'differentCurrency';
 
 export function encodeBackup(data: UserData, collection: Collection, createdAt: string): string {
+  const records = pickUsedRecords(collection, data.projects);
   // `fileType` comes first, so that a truncated file is still recognized.
   return encodeRecord(BACKUP_FORMAT, {
     fileType: BACKUP_FILE_TYPE,
     createdAt,
     collectionCurrency: collection.currency,
     ...data,
-    records: pickUsedRecords(collection, data.projects),
+    // The user's own sinks are part of the settings.
+    records: { ...records, sinks: records.sinks.filter(sink => !sink.isCustom) },
   });
 }
 

@@ -1,6 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactNode } from 'react';
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
@@ -38,7 +37,6 @@ export function EstimateScreen({ route }: StaticScreenProps<{ projectId: string 
         <ButtonRow>
           <Button
             label="Add to quote"
-            icon={ReceiptText}
             variant="secondary"
             onPress={() => setIsAddingToQuote(true)}
           />

@@ -109,7 +109,7 @@ export function CurrencyScreen(): ReactNode {
       {rateChoice && (
         <ActionSheet
           visible
-          title="Convert your own prices too?"
+          title="Convert your prices?"
           subtitle="Processing and shade prices, own sinks and service lines"
           onClose={() => setRateChoice(null)}
           actions={[
