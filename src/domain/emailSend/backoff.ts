@@ -1,9 +1,9 @@
 import type { EmailSend } from './schema';
 
 /** The wait before each of the three retries. */
-export const RETRY_DELAYS_MS = [5_000, 20_000, 60_000];
-export const MIN_POLL_DELAY_MS = 1_000;
-export const MAX_POLL_DELAY_MS = 60_000;
+const RETRY_DELAYS_MS = [5_000, 20_000, 60_000];
+const MIN_POLL_DELAY_MS = 1_000;
+const MAX_POLL_DELAY_MS = 60_000;
 
 export function hasAttemptLeft(send: EmailSend): boolean {
   return send.attemptCount <= RETRY_DELAYS_MS.length;

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 export const MAX_NOTE_LENGTH = 500;
-export const RECIPIENT_ROLES = ['customer', 'designer', 'manufacturer'] as const;
 
 /** Counts code points, as the server does. */
 export const noteSchema = z
@@ -20,7 +19,7 @@ export const emailSendSchema = z.object({
   /** The project's name or the quote's title at the time of the send. */
   title: z.string(),
   recipient: z.string(),
-  role: z.enum(RECIPIENT_ROLES),
+  role: z.enum(['customer', 'designer', 'manufacturer']),
   note: z.string(),
   includeEstimate: z.boolean(),
   senderName: z.string(),

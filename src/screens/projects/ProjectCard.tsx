@@ -58,6 +58,7 @@ export const ProjectCard = memo(function ProjectCardView({
               collection={context.collection}
               width={width}
               height={thumbnailHeight}
+              focus="shade"
             />
           </View>
           <View style={styles.badges}>
@@ -68,10 +69,10 @@ export const ProjectCard = memo(function ProjectCardView({
         </View>
         <View style={styles.texts}>
           <View style={styles.row}>
-            <Text variant="headline" numberOfLines={2} style={styles.mainText}>
+            <Text variant="headline" style={styles.mainText}>
               {project.name}
             </Text>
-            <Text variant="headline" tabular style={styles.total}>
+            <Text variant="headline" tabular>
               {total}
             </Text>
           </View>
@@ -113,8 +114,8 @@ const styles = StyleSheet.create({
   badges: { gap: spacing.xs, padding: 10, paddingRight: sizes.touchTarget + spacing.lg },
   menuButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   texts: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  mainText: { flex: 1 },
-  total: { maxWidth: '60%' },
+  // A long total, or large text, moves to a line of its own instead of breaking.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: spacing.md },
+  mainText: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
   details: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -110,11 +110,23 @@ test('lists the most recently edited project first', async () => {
 test.each([
   ['Sink does not fit this top', { depthMm: 350 }],
   ['Shade is not in the collection', { shadeId: 'unknown' }],
-  ['Sink is close to the wall', { wallSides: ['left' as const], sinkLeftMm: 50 }],
+  ['1 fit warning', { wallSides: ['left' as const], sinkLeftMm: 50 }],
 ])('shows the badge "%s"', async (label, overrides) => {
   await renderApp({ projects: [createTestProjectWithSink(overrides)] });
 
   expect(screen.getByText(label)).toBeOnTheScreen();
+});
+
+test('shows a badge for a discontinued shade', async () => {
+  const discontinuedShade = { ...bundle.shades[0]!, id: 'old-shade', active: false };
+  const restoredRecords = { shades: [discontinuedShade], sinks: [], edges: [] };
+
+  await renderApp({
+    projects: [{ ...HOTEL, shadeId: 'old-shade' }],
+    settings: { restoredRecords },
+  });
+
+  expect(screen.getByText('Shade discontinued')).toBeOnTheScreen();
 });
 
 test('renders only the changed card again', async () => {

@@ -14,7 +14,7 @@ import { selectCollection } from '../../store/collection/selectors';
 import { useAppSelector } from '../../store/hooks';
 
 /** Leaves part of the third card in view on a phone, which shows that the row scrolls. */
-const THUMBNAIL_SIZE = { width: 116, height: 84 };
+const THUMBNAIL_SIZE = { width: 112, height: 80 };
 
 interface TemplatePickerProps {
   value: ProjectTemplate;
@@ -50,7 +50,12 @@ export function TemplatePicker({ value, onChange }: TemplatePickerProps): ReactN
             onPress={() => onChange(template)}
             media={
               <View style={styles.thumbnail}>
-                <SceneThumbnail project={project} collection={collection} {...THUMBNAIL_SIZE} />
+                <SceneThumbnail
+                  project={project}
+                  collection={collection}
+                  focus="shade"
+                  {...THUMBNAIL_SIZE}
+                />
               </View>
             }
           />

@@ -1,5 +1,6 @@
 import type { Severity } from '../../components/severity';
 import { findRecord, type Shade } from '../../domain/collection';
+import { formatCount } from '../../domain/count';
 import type { EditContext } from '../../domain/edits';
 import { formatSize } from '../../domain/length';
 import { formatMoney } from '../../domain/money';
@@ -21,10 +22,10 @@ interface CardContent {
 
 function listBadges(project: Project, context: EditContext): CardBadge[] {
   const blockingMessage = getBlockingMessage(project, context.collection);
-  const fitTitles = listFitWarnings(project, context).map(warning => warning.title);
+  const fitWarningCount = listFitWarnings(project, context).length;
   const warningLabels = [
     ...getDiscontinuedMessages(project, context.collection),
-    ...(fitTitles.length > 1 ? [`${fitTitles.length} fit warnings`] : fitTitles),
+    ...(fitWarningCount > 0 ? [formatCount(fitWarningCount, 'fit warning')] : []),
   ];
   const badges = warningLabels.map((label): CardBadge => ({ label, tone: 'warning' }));
   return blockingMessage ? [{ label: blockingMessage, tone: 'danger' }, ...badges] : badges;

@@ -1,5 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '../../components/FormTextField';
 import { ListRow } from '../../components/ListRow';
@@ -24,6 +25,8 @@ const ROLE_OPTIONS: { value: RecipientRole; label: string }[] = [
 export function SendFields({ form, subject }: { form: SendForm; subject: SendSubject }): ReactNode {
   const { control, includeEstimate } = form;
   const hasSenderEmail = useAppSelector(state => selectSettings(state).senderEmail !== '');
+  // The address is saved on Send, and stays in view if that send cannot be stored.
+  const isSenderEmailTyped = useWatch({ control, name: 'senderEmail' }) !== '';
   return (
     <>
       <View style={styles.recipient}>
@@ -42,6 +45,15 @@ export function SendFields({ form, subject }: { form: SendForm; subject: SendSub
           onChange={form.setRole}
         />
       </View>
+      {(!hasSenderEmail || isSenderEmailTyped) && (
+        <FormTextField
+          control={control}
+          name="senderEmail"
+          label="Your email (optional)"
+          kind="email"
+          hint="So that replies reach you. Saved in Settings."
+        />
+      )}
       <FormTextField
         control={control}
         name="note"
@@ -61,15 +73,6 @@ export function SendFields({ form, subject }: { form: SendForm; subject: SendSub
           onChange={form.setIncludeEstimate}
         />
       </ListSection>
-      {!hasSenderEmail && (
-        <FormTextField
-          control={control}
-          name="senderEmail"
-          label="Your email (optional)"
-          kind="email"
-          hint="Replies can reach you only with this. It is saved in Settings."
-        />
-      )}
     </>
   );
 }

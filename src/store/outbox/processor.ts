@@ -12,7 +12,7 @@ interface StoreAccess {
   getState: () => RootState;
 }
 
-export interface OutboxProcessor {
+interface OutboxProcessor {
   /** Advances the sends that are due, one request at a time, then sets a timer for the next. */
   processOutbox(store: StoreAccess): Promise<void>;
   /** Makes every pending send due. */
