@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { FormSheet } from '../../components/FormSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { quoteDetailsFormSchema, type QuoteDetails } from '../../domain/quote';
-import { FormSheet } from './FormSheet';
 
 const EMPTY_DETAILS: QuoteDetails = {
   client: { name: '', address: '', email: '', phone: '' },

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { FormSheet } from '../../../components/FormSheet';
 import { FormTextField } from '../../../components/FormTextField';
 import { lineFormSchema, type QuoteLine } from '../../../domain/quote';
 import { useAppDispatch } from '../../../store/hooks';
 import { editQuoteLine, removeQuoteLine } from '../../../store/quotes/drafts';
-import { FormSheet } from '../FormSheet';
 
 interface LineSheetProps {
   quoteId: string;

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { DecimalSheet } from '../../../components/DecimalSheet';
 import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
 import { formatDate } from '../../../domain/dates';
@@ -12,7 +13,6 @@ import { formatCoefficient } from '../../../domain/settings';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { editQuote, type QuoteChanges } from '../../../store/quotes/drafts';
 import { selectIsClientView, selectPricing } from '../../../store/settings/selectors';
-import { DecimalSheet } from './DecimalSheet';
 import { ExpirySheet } from './ExpirySheet';
 
 type PricingField = 'coefficient' | 'discountPercent' | 'taxPercent' | 'expiryDate';

@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Chip } from '../../../components/Chip';
+import { FormSheet } from '../../../components/FormSheet';
 import { FormTextField } from '../../../components/FormTextField';
 import { ScrollRow } from '../../../components/ScrollRow';
 import { serviceLineFormSchema, type ServiceLine } from '../../../domain/quote';
 import { formatDecimal } from '../../../domain/settings';
 import { useAppDispatch } from '../../../store/hooks';
 import { removeQuoteLine, saveServiceLine } from '../../../store/quotes/drafts';
-import { FormSheet } from '../FormSheet';
 
 const COMMON_SERVICES = ['Delivery', 'Installation', 'Site measurement'];
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { Sheet } from '../../components/Sheet';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { Sheet } from './Sheet';
 
 interface FormSheetProps<Values extends FieldValues, Output> {
   title: string;
