@@ -10,7 +10,9 @@ function appendMetricValue(value: string, metricValue: string | null): string {
 
 export function DrawingTables({ drawing }: { drawing: Drawing }): ReactElement {
   const { displayUnit, specification, parts, centers } = drawing;
-  const formatMm = (lengthMm: number): string => formatDimension(lengthMm, displayUnit);
+  // No-break spaces keep `42 5/8" [1082]` on one line.
+  const formatMm = (lengthMm: number): string =>
+    formatDimension(lengthMm, displayUnit).replaceAll(' ', '\u00a0');
   return (
     <>
       <ListSection title={drawing.projectName} footer={UNIT_NOTES[displayUnit]}>

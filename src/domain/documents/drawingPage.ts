@@ -26,7 +26,7 @@ export interface DrawingPageOptions extends TitleBlockOptions {
 
 /** The scales of an architect's rule, from 1:5. */
 const SCALE_DENOMINATORS = [5, 10, 20, 25, 50];
-const TITLE_BLOCK_WIDTH_PT = 204;
+const TITLE_BLOCK_WIDTH_PT = 202;
 const PADDING_PT = 12;
 const MIN_VIEW_GAP_PT = 6;
 const MAX_VIEW_GAP_PT = 40;

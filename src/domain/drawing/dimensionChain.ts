@@ -34,6 +34,7 @@ const TICK_SIZE_EM = 0.3;
 const CHAIN_GAP_EM = 0.85;
 const LABEL_GAP_EM = 0.5;
 const LEADER_LENGTH_EM = 0.8;
+const LONE_LABEL_GAP_EM = 0.2;
 /** Beside a view, a label is turned when it is this much wider than it is high. */
 const MAX_UPRIGHT_ASPECT_RATIO = 1.2;
 
@@ -115,7 +116,8 @@ function layoutChain(chain: DimensionChain, bounds: ViewBox, options: ViewOption
   const leaderBend = direction > 0 ? line : line - inlineHeight;
   // The label of a lone segment cannot be mistaken for another's, and needs no leader.
   const hasLeaders = segments.length > 1;
-  const leaderEnd = leaderBend + (hasLeaders ? direction * LEADER_LENGTH_EM * fontSize : 0);
+  const leaderEnd =
+    leaderBend + direction * (hasLeaders ? LEADER_LENGTH_EM : LONE_LABEL_GAP_EM) * fontSize;
   const tick = TICK_SIZE_EM * fontSize;
   const { isParallel, centers } = arrangeLeaderLabels(segments, isHorizontal, fontSize);
 

@@ -114,6 +114,7 @@ test('disables export and send with the reason when the sink does not fit', asyn
 test('shows a fit warning with its measured value', async () => {
   await openDrawing({ wallSides: ['left'], sinkLeftMm: 50 });
 
+  expect(screen.getByText('1 warning, shown below the views')).toBeVisible();
   expect(screen.getByText(/Centreline 303 mm from the left wall/)).toBeVisible();
 });
 

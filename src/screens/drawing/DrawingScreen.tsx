@@ -12,6 +12,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { InlineMessage } from '../../components/InlineMessage';
 import { StackScreen } from '../../components/StackScreen';
+import { formatCount } from '../../domain/count';
 import { buildDrawing } from '../../domain/drawing';
 import { getBlockingMessage, type Project } from '../../domain/project';
 import { selectCollection } from '../../store/collection/selectors';
@@ -69,6 +70,11 @@ function ProjectDrawing({ project }: { project: Project }): ReactNode {
         </>
       }
     >
+      {drawing.warnings.length > 0 && (
+        <InlineMessage
+          message={`${formatCount(drawing.warnings.length, 'warning')}, shown below the views`}
+        />
+      )}
       <DrawingCard drawing={drawing} />
       {drawing.warnings.map(({ title, detail }) => (
         <Banner

@@ -63,7 +63,7 @@ export function ExportSheet({
             icon={Share}
             loading={pendingFormat === 'pdf'}
             disabled={pendingFormat === 'dxf'}
-            onPress={() => void exportFile('pdf')}
+            onPress={() => exportFile('pdf')}
           />
         </>
       }
@@ -91,7 +91,7 @@ export function ExportSheet({
           icon={PencilRuler}
           disabled={pendingFormat !== null}
           trailing={pendingFormat === 'dxf' && <ActivityIndicator color={colors.accent} />}
-          onPress={() => void exportFile('dxf')}
+          onPress={() => exportFile('dxf')}
         />
       </ListSection>
     </Sheet>
