@@ -109,3 +109,16 @@ test('reports a failure of the renderer', async () => {
   await expect(result).rejects.toThrow();
   expect(services.errorReporter.errors).toHaveLength(1);
 });
+
+test('leaves out the images past a budget of 2 MB', async () => {
+  const { store, services } = await launchStore();
+  const base64Of750Kb = 'A'.repeat(1_000_000);
+  jest.spyOn(services.files, 'readBase64').mockResolvedValue(base64Of750Kb);
+  const images = ['a.jpg', 'b.jpg', 'c.jpg'].map(href => createSvgNode('image', { href }));
+
+  await store.dispatch(
+    renderDocumentPdf({ title: 'Hotel 2F', paperSize: 'a4', pages: [images] }, 'a.pdf'),
+  );
+
+  expect(services.pdfRenderer.requests[0].html.match(/data:image/g)).toHaveLength(2);
+});
