@@ -24,6 +24,8 @@ export function ShadeBrowser(gridOptions: ShadeGridOptions): ReactElement {
     () => searchShades(index, query, filter, favoriteIds),
     [index, query, filter, favoriteIds],
   );
+  const firstShade = index.entries[0]?.shade;
+  const typicalTotalText = firstShade && gridOptions.formatTotal?.(firstShade);
 
   return (
     <>
@@ -41,6 +43,7 @@ export function ShadeBrowser(gridOptions: ShadeGridOptions): ReactElement {
         shades={shades}
         favoriteIds={favoriteIds}
         searchKey={JSON.stringify([query, filter])}
+        typicalTotalLength={typicalTotalText?.length ?? 0}
         emptyState={
           shades.length > 0 ? null : (
             <NoShadesFound

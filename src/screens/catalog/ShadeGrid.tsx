@@ -8,6 +8,8 @@ import { CELL_GAP, ShadeCell, type ShadeCellRole } from './ShadeCell';
 const SIDE_PADDING = spacing.screen - CELL_GAP / 2;
 const MIN_CELL_WIDTH = { phone: 104, tablet: 150 };
 const MIN_COLUMN_COUNT = 2;
+/** Allows for a total that has one more digit than the typical one. */
+const WIDTH_PER_TOTAL_CHARACTER = 9;
 /** Keeping a shade in view would fight the return to the top after each search. */
 const NO_POSITION_KEEPING = { disabled: true };
 
@@ -26,11 +28,16 @@ interface ShadeGridProps extends ShadeGridOptions {
   favoriteIds: ReadonlySet<string>;
   /** The grid returns to its top when this changes. */
   searchKey: string;
+  /** Long amounts get wider cells, so that no number breaks across lines. */
+  typicalTotalLength: number;
   emptyState: ReactElement | null;
 }
 
-function getColumnCount(gridWidth: number, fontScale: number): number {
-  const cellWidth = MIN_CELL_WIDTH[gridWidth > sizes.maxContentWidth ? 'tablet' : 'phone'];
+function getColumnCount(gridWidth: number, fontScale: number, totalLength: number): number {
+  const cellWidth = Math.max(
+    MIN_CELL_WIDTH[gridWidth > sizes.maxContentWidth ? 'tablet' : 'phone'],
+    totalLength * WIDTH_PER_TOTAL_CHARACTER,
+  );
   const columnCount = Math.floor((gridWidth - 2 * SIDE_PADDING) / (cellWidth * fontScale));
   return Math.max(MIN_COLUMN_COUNT, columnCount);
 }
@@ -39,6 +46,7 @@ export const ShadeGrid = memo(function VirtualizedShadeGrid({
   shades,
   favoriteIds,
   searchKey,
+  typicalTotalLength,
   emptyState,
   cellRole,
   selectedIds,
@@ -76,9 +84,10 @@ export const ShadeGrid = memo(function VirtualizedShadeGrid({
         data={shades}
         renderItem={renderShade}
         keyExtractor={shade => shade.id}
-        numColumns={getColumnCount(gridWidth, fontScale)}
+        numColumns={getColumnCount(gridWidth, fontScale, typicalTotalLength)}
         maintainVisibleContentPosition={NO_POSITION_KEEPING}
         ListEmptyComponent={emptyState}
+        ListEmptyComponentStyle={styles.emptyState}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
@@ -89,5 +98,7 @@ export const ShadeGrid = memo(function VirtualizedShadeGrid({
 
 const styles = StyleSheet.create({
   grid: { flex: 1 },
+  // Keeps the empty state's button in view on a small phone.
+  emptyState: { marginTop: -spacing.lg },
   content: { paddingHorizontal: SIDE_PADDING, paddingTop: spacing.xs },
 });

@@ -32,7 +32,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.field,
-    backgroundColor: colors.accentMuted,
+    backgroundColor: colors.surface,
   },
   labelRow: { flexDirection: 'row', gap: spacing.sm },
   label: { flex: 1 },

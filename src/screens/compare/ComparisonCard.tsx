@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
   details: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xs },
   total: { fontSize: 19, lineHeight: 24 },
-  longTotal: { fontSize: 14, lineHeight: 24 },
+  longTotal: { fontSize: 13, lineHeight: 24 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   applyButton: { flex: 1 },
 });
