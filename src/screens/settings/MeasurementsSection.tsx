@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ListSection } from '../../components/ListSection';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
@@ -10,6 +10,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/selectors';
 import { settingsChanged } from '../../store/settings/slice';
 
+const CONTROL_WIDTH = 196;
 const UNIT_OPTIONS = [
   { value: 'mm', label: 'mm' },
   { value: 'in', label: 'Inches' },
@@ -24,10 +25,11 @@ interface ChoiceRowProps<Value> {
 }
 
 function ChoiceRow<Value extends string>(props: ChoiceRowProps<Value>): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       <Text>{props.label}</Text>
-      <View style={styles.control}>
+      <View style={[styles.control, { width: CONTROL_WIDTH * fontScale }]}>
         <SegmentedControl {...props} />
       </View>
     </View>
@@ -65,5 +67,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     padding: spacing.sm,
   },
-  control: { width: 196 },
+  control: { maxWidth: '100%' },
 });

@@ -1,12 +1,11 @@
 import Big from 'big.js';
 import type { ReactNode } from 'react';
-import { Button } from '../../../components/Button';
+import { DecimalSheet } from '../../../components/DecimalSheet';
 import { formatMoney } from '../../../domain/money';
 import { priceFieldSchema } from '../../../domain/numberInput';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectPricing } from '../../../store/settings/selectors';
 import { priceOverrideChanged } from '../../../store/settings/slice';
-import { NumberSheet } from './NumberSheet';
 import type { OverridablePrice } from './priceOverrides';
 
 export function OverrideSheet({
@@ -29,24 +28,21 @@ export function OverrideSheet({
 
   function removeOverride(): void {
     dispatch(priceOverrideChanged({ table, id, price: null }));
-    onClose();
   }
 
   return (
-    <NumberSheet
+    <DecimalSheet
       title={price.name}
       subtitle={price.description}
       label={`Your price per ${price.unitLabel}`}
       suffix={currency}
       hint={`The collection’s price is ${formatMoney(price.collectionPrice, currency)}.`}
       value={unitPrice}
+      minDecimalCount={2}
       schema={priceFieldSchema}
-      onSave={savePrice}
+      onSubmit={savePrice}
+      onRemove={isOverridden ? removeOverride : undefined}
       onClose={onClose}
-    >
-      {isOverridden && (
-        <Button label="Remove your price" variant="dangerText" onPress={removeOverride} />
-      )}
-    </NumberSheet>
+    />
   );
 }

@@ -6,6 +6,7 @@ import Percent from 'lucide-react-native/icons/percent';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactNode } from 'react';
+import { DecimalSheet } from '../../../components/DecimalSheet';
 import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
 import { SwitchRow } from '../../../components/SwitchRow';
@@ -16,7 +17,6 @@ import { selectInstalledCollection } from '../../../store/collection/selectors';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectIsClientView, selectPricing } from '../../../store/settings/selectors';
 import { pricingChanged, settingsChanged } from '../../../store/settings/slice';
-import { NumberSheet } from './NumberSheet';
 import { ResetDialog } from './ResetDialog';
 
 const coefficientFieldSchema = createDecimalFieldSchema(COEFFICIENT_RANGE);
@@ -93,14 +93,15 @@ export function PricesSection(): ReactNode {
         />
       </ListSection>
       {overlay === 'coefficient' && (
-        <NumberSheet
+        <DecimalSheet
           title="Coefficient"
           subtitle="Your margin. No PDF or email shows it."
           label="Multiply every total by"
           hint={`From ${formatDecimal(COEFFICIENT_RANGE.min, 2)} to ${formatDecimal(COEFFICIENT_RANGE.max, 2)}. For example, ${formatDecimal('1.25')} adds 25%.`}
           value={coefficient}
+          minDecimalCount={2}
           schema={coefficientFieldSchema}
-          onSave={value => dispatch(pricingChanged({ coefficient: value }))}
+          onSubmit={value => dispatch(pricingChanged({ coefficient: value }))}
           onClose={closeOverlay}
         />
       )}

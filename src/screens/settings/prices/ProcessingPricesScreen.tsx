@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { DecimalSheet } from '../../../components/DecimalSheet';
 import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
 import { StackScreen } from '../../../components/StackScreen';
@@ -9,7 +10,6 @@ import { selectCollection } from '../../../store/collection/selectors';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectPricing } from '../../../store/settings/selectors';
 import { pricingChanged } from '../../../store/settings/slice';
-import { NumberSheet } from './NumberSheet';
 import { OverrideSheet } from './OverrideSheet';
 import { describeEdgePrice, type OverridablePrice } from './priceOverrides';
 
@@ -69,14 +69,15 @@ export function ProcessingPricesScreen(): ReactNode {
         ))}
       </ListSection>
       {editedField && (
-        <NumberSheet
+        <DecimalSheet
           title={editedField.title}
           label={editedField.label}
           hint={editedField.hint}
           suffix={currency}
           value={pricing[editedField.name]}
+          minDecimalCount={2}
           schema={priceFieldSchema}
-          onSave={price => dispatch(pricingChanged({ [editedField.name]: price }))}
+          onSubmit={price => dispatch(pricingChanged({ [editedField.name]: price }))}
           onClose={() => setEditedField(null)}
         />
       )}

@@ -52,7 +52,7 @@ export function ShadePricesScreen(): ReactNode {
       <EmptyState
         illustration="noResults"
         title="No prices of your own"
-        message="Choose a shade to set your own price per m²."
+        message="Choose a shade to set your own price."
         action={action}
       />
     ) : (

@@ -95,7 +95,7 @@ describe('shade prices', () => {
     });
     await pressButton(/^Alpine White/);
 
-    await pressButton('Remove your price');
+    await pressButton('Remove');
 
     expect(readSavedSettings(services).pricing.shadePriceOverrides).toEqual({});
   });
