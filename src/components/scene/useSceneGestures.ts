@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
+import { scheduleOnUI } from 'react-native-worklets';
 import type { CollectionRecords } from '../../domain/collection';
 import type { Project } from '../../domain/project';
 import {
@@ -88,7 +89,10 @@ export function useSceneGestures(
   const [dragCount, setDragCount] = useState(0);
 
   // The dragged positions hold until the dropped project is committed, so nothing jumps back.
-  useEffect(() => dragPositions.set({}), [dragCount, dragPositions]);
+  // The layers' new positions are queued for the UI thread, so the reset has to queue behind them.
+  useEffect(() => {
+    scheduleOnUI(() => dragPositions.set({}));
+  }, [dragCount, dragPositions]);
 
   const handleTap = useStableCallback(({ x, y }: { x: number; y: number }) =>
     handlers.onSelectItem(findTouchedLayer(scene, x, y)?.target.itemId ?? null),

@@ -45,7 +45,7 @@ function getTopRegion(project: Project, lengthMm: number): ViewBox {
   const halfWidth = (lengthMm / 2) * getDepthScale(depthMm) * 1.07;
   return createBox(
     -halfWidth,
-    -TOP_HEIGHT_MM - 300,
+    -TOP_HEIGHT_MM - 330,
     halfWidth,
     projectHeight(TOP_HEIGHT_MM - 170, depthMm),
   );

@@ -66,5 +66,5 @@ export function paintTube(painter: Painter, d: string, metal: Metal, width: numb
         paintStroke(metal.base, 0.7, 0.08),
         paintStroke(metal.highlight, 0.24, 0.16),
       ]
-    : [paintStroke(metal.base, 1.2, 0)];
+    : [paintStroke(metal.base, 1, 0), paintStroke(metal.highlight, 0.24, 0.16)];
 }

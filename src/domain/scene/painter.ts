@@ -1,6 +1,7 @@
 import { createSvgNode, type SvgAttributes, type SvgNode, type SvgTag } from '../svg';
 
-export type SceneDetail = 'thumbnail' | 'full';
+/** `flat` is for a thumbnail that would otherwise exceed its element limit. */
+export type SceneDetail = 'flat' | 'thumbnail' | 'full';
 export type GradientStop = readonly [offset: number, color: string, opacity?: number];
 /** A gradient runs from the top left of the shape's bounding box to this fraction of it. */
 type GradientDirection = readonly [x: number, y: number];
@@ -16,6 +17,12 @@ export interface Painter {
   define(name: string, tag: SvgTag, children: SvgNode[]): string;
   /** Returns a fill. In a thumbnail that is the flat colour of the middle stop. */
   defineLinear(name: string, direction: GradientDirection, stops: readonly GradientStop[]): string;
+  /** Returns a fill that stays a gradient of two stops in a thumbnail, unless that is `flat`. */
+  defineKeyLinear(
+    name: string,
+    direction: GradientDirection,
+    stops: readonly GradientStop[],
+  ): string;
   defineRadial(name: string, stops: readonly GradientStop[]): string;
   /** Returns a value for the `clipPath` attribute. */
   defineClip(name: string, d: string): string;
@@ -52,6 +59,8 @@ export function runPainter(
     definitions.set(name, createSvgNode(tag, { id: getId(name), ...attributes }, children));
     return getUrl(name);
   };
+  const addLinear: Painter['defineLinear'] = (name, [x2, y2], stops) =>
+    addDefinition(name, 'linearGradient', { x1: 0, y1: 0, x2, y2 }, stops.map(createStopNode));
   const nodes = paint({
     isDetailed,
     getUrl,
@@ -59,10 +68,12 @@ export function runPainter(
       addDefinition(name, tag, {}, children);
       return getId(name);
     },
-    defineLinear: (name, [x2, y2], stops) =>
-      isDetailed
-        ? addDefinition(name, 'linearGradient', { x1: 0, y1: 0, x2, y2 }, stops.map(createStopNode))
-        : getMiddleColor(stops),
+    defineLinear: (name, direction, stops) =>
+      isDetailed ? addLinear(name, direction, stops) : getMiddleColor(stops),
+    defineKeyLinear: (name, direction, stops) =>
+      detail === 'flat'
+        ? getMiddleColor(stops)
+        : addLinear(name, direction, isDetailed ? stops : [stops[0]!, stops[stops.length - 1]!]),
     defineRadial: (name, stops) =>
       addDefinition(name, 'radialGradient', {}, stops.map(createStopNode)),
     defineClip: (name, d) => addDefinition(name, 'clipPath', {}, [createSvgNode('path', { d })]),

@@ -18,6 +18,12 @@ import { UNKNOWN_SHADE_COLOR } from './top';
 
 const collection = createTestCollection();
 const projectArbitrary = createProjectArbitrary(collection);
+const NEW_PROJECT_INPUT = {
+  id: 'project-1',
+  name: 'Hotel 2F',
+  createdAt: '2027-01-10T09:00:00.000Z',
+  collection,
+};
 const PROPERTY_OPTIONS = { seed: 3, numRuns: 200 };
 
 function buildPicture(
@@ -59,16 +65,28 @@ describe('buildScenePicture', () => {
   });
 
   it.each(PROJECT_TEMPLATES)('draws the $name template with at most 300 elements', template => {
-    const input = {
-      id: 'project-1',
-      name: 'Hotel 2F',
-      createdAt: '2027-01-10T09:00:00.000Z',
-      collection,
-    };
-
     expect(
-      countElements(buildPicture(createProjectFromTemplate(template, input))),
+      countElements(buildPicture(createProjectFromTemplate(template, NEW_PROJECT_INPUT))),
     ).toBeLessThanOrEqual(300);
+  });
+
+  it.each(PROJECT_TEMPLATES)('keeps every mirror and faucet in the $name thumbnail', template => {
+    const project = createProjectFromTemplate(template, NEW_PROJECT_INPUT);
+    const withoutKind = (kind: string) => ({
+      ...project,
+      placedItems: project.placedItems.filter(item => item.kind !== kind),
+    });
+    const listPaths = (shown: Project) =>
+      listValues(buildPicture(shown, { detail: 'thumbnail', focus: 'shade', aspectRatio: 1 }), 'd');
+    const kinds = project.placedItems
+      .map(item => item.kind)
+      .filter(kind => kind === 'mirror' || kind === 'faucet');
+
+    const missingKinds = kinds.filter(kind =>
+      listPaths(project).every(d => listPaths(withoutKind(kind)).includes(d)),
+    );
+
+    expect(missingKinds).toEqual([]);
   });
 
   it('draws a furnished 3000 mm alcove with four sinks with at most 300 elements', () => {

@@ -1,8 +1,14 @@
 import type { CollectionRecords } from '../collection';
 import type { Project } from '../project';
 import type { InteriorModel } from '../room/interiorModels';
-import { createSvgNode, flattenSvgNodes, type SvgNode, type SvgPicture } from '../svg';
-import { growBox, padBox, roundBoxOut } from './boxes';
+import {
+  createSvgNode,
+  flattenSvgNodes,
+  type SvgNode,
+  type SvgPicture,
+  type ViewBox,
+} from '../svg';
+import { growBox, intersectBoxes, padBox, roundBoxOut } from './boxes';
 import { buildSceneLayers } from './buildSceneLayers';
 import {
   fitCamera,
@@ -18,14 +24,22 @@ import type { SceneDetail } from './painter';
 import type { Parallax } from './projection';
 
 const MAX_THUMBNAIL_ELEMENT_COUNT = 60;
-const FLOOR_DEPTH_BY_DETAIL: Record<SceneDetail, number> = { thumbnail: 90, full: 200 };
-/** A thumbnail over its limit loses layers whose keys start with these, in this order. */
-const OPTIONAL_KEY_PREFIXES = ['trap', 'shadow', 'shelf', 'faucet', 'mirror', 'cabinet'];
+const FLOOR_DEPTH_BY_DETAIL = { thumbnail: 90, full: 200 };
+/** A thumbnail is the first of these that keeps to the limit. */
+const THUMBNAIL_ATTEMPTS: { detail: SceneDetail; omittedKeyPattern?: RegExp }[] = [
+  { detail: 'thumbnail' },
+  { detail: 'thumbnail', omittedKeyPattern: /^(trap|shadow)/ },
+  { detail: 'flat', omittedKeyPattern: /^(trap|shadow)/ },
+  { detail: 'flat', omittedKeyPattern: /^(trap|shadow|shelf)/ },
+  { detail: 'flat', omittedKeyPattern: /^(trap|shadow|shelf|faucet)/ },
+  { detail: 'flat', omittedKeyPattern: /^(trap|shadow|shelf|faucet|mirror)/ },
+  { detail: 'flat', omittedKeyPattern: /^(trap|shadow|shelf|faucet|mirror|cabinet)/ },
+];
 
 export interface ScenePictureOptions {
   /** Width divided by height. */
   aspectRatio: number;
-  detail: SceneDetail;
+  detail: 'thumbnail' | 'full';
   /** Frames the picture as that tab does. By default it shows the whole design. */
   focus?: SceneFocus;
   /** Starts each definition's id. By default it is a hash, so only equal pictures share ids. */
@@ -63,16 +77,19 @@ function paintLayers(layers: SceneLayer[], idPrefix: string, detail: SceneDetail
 }
 
 function paintThumbnail(layers: SceneLayer[], idPrefix: string): SvgNode[] {
-  let shownLayers = layers;
-  let nodes = paintLayers(shownLayers, idPrefix, 'thumbnail');
-  for (const keyPrefix of OPTIONAL_KEY_PREFIXES) {
+  let nodes: SvgNode[] = [];
+  for (const { detail, omittedKeyPattern } of THUMBNAIL_ATTEMPTS) {
+    const shownLayers = layers.filter(layer => !omittedKeyPattern?.test(layer.key));
+    nodes = paintLayers(shownLayers, idPrefix, detail);
     if (flattenSvgNodes(nodes).length <= MAX_THUMBNAIL_ELEMENT_COUNT) {
       break;
     }
-    shownLayers = shownLayers.filter(layer => !layer.key.startsWith(keyPrefix));
-    nodes = paintLayers(shownLayers, idPrefix, 'thumbnail');
   }
   return nodes;
+}
+
+function isInView(layer: SceneLayer, view: ViewBox): boolean {
+  return intersectBoxes(layer.bounds, view).height > 0;
 }
 
 /** Draws the whole design as one picture, for a card or a PDF. */
@@ -88,7 +105,9 @@ export function buildScenePicture(
     : getPictureRegion(project, FLOOR_DEPTH_BY_DETAIL[detail]);
   const camera = fitCamera(region, viewport);
   const viewBox = roundBoxOut(getCameraView(camera, viewport), 1);
-  const layers = buildSceneLayers(project, collection, viewBox);
+  const layers = buildSceneLayers(project, collection, viewBox).filter(layer =>
+    isInView(layer, viewBox),
+  );
   const idPrefix = options.idPrefix ?? `scene-${hashText(JSON.stringify([detail, layers]))}`;
   const nodes =
     detail === 'thumbnail'

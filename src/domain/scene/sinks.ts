@@ -94,11 +94,11 @@ function paintBasin(painter: Painter, bowl: Bowl, riseMm: number): SvgNode[] {
   return [
     fillPath(
       formatRing(bowl, riseMm),
-      painter.defineLinear(
+      painter.defineKeyLinear(
         'basin',
         [0.14, 1],
         [
-          [0, '#9a9c9a'],
+          [0, painter.isDetailed ? '#9a9c9a' : '#bcbebc'],
           [0.24, '#cfd1cf'],
           [0.62, '#e9eae8'],
           [1, '#f8f8f6'],
@@ -125,15 +125,16 @@ function paintBasin(painter: Painter, bowl: Bowl, riseMm: number): SvgNode[] {
 
 function paintUndermount(painter: Painter, bowl: Bowl): SvgNode[] {
   const cutout = formatRing(bowl, 0);
+  const rim = strokePath(cutout, '#a9a7a2', painter.isDetailed ? 2.2 : 5, { strokeOpacity: 0.7 });
   if (!painter.isDetailed) {
-    return [fillPath(cutout, '#c6c8c6'), fillPath(formatRing(bowl, -16, 0.84), '#f3f3f1')];
+    return [...paintBasin(painter, bowl, 0), rim];
   }
   return [
     createSvgNode('g', { clipPath: painter.defineClip('cutout', cutout) }, [
       fillPath(cutout, SHADOW_COLOR, 0.3),
       ...paintBasin(painter, bowl, -SHEET_THICKNESS_MM),
     ]),
-    strokePath(cutout, '#a9a7a2', 2.2, { strokeOpacity: 0.7 }),
+    rim,
   ];
 }
 
@@ -162,7 +163,7 @@ function paintVessel(painter: Painter, bowl: Bowl): SvgNode[] {
     ]),
     fillPath(
       formatPolygon(body),
-      painter.defineLinear(
+      painter.defineKeyLinear(
         'body',
         [1, 0.55],
         [
@@ -181,7 +182,7 @@ function paintVessel(painter: Painter, bowl: Bowl): SvgNode[] {
     }),
     fillPath(
       opening,
-      painter.defineLinear(
+      painter.defineKeyLinear(
         'inside',
         [0.75, 0.9],
         [

@@ -21,11 +21,11 @@ import {
   type RoomPoint,
 } from './projection';
 
-const BRACKET_INSET_MM = 110;
+const MAX_BRACKET_INSET_MM = 110;
 const BRACKET_HALF_WIDTH_MM = 11;
 const MAX_BRACKET_SPAN_MM = 1500;
 const TRAP_Z_MM = 150;
-const TRAP_TOP_MM = 720;
+const TRAP_TOP_MM = 840;
 
 interface ShadowInput {
   widthMm: number;
@@ -75,7 +75,7 @@ function getBracketFoot(depthMm: number): number {
 }
 
 function paintBrackets(_painter: Painter, { lengthMm, depthMm }: BracketInput): SvgNode[] {
-  const spanMm = lengthMm - 2 * BRACKET_INSET_MM;
+  const spanMm = lengthMm - 2 * Math.min(MAX_BRACKET_INSET_MM, lengthMm / 8);
   const gapCount = Math.ceil(spanMm / MAX_BRACKET_SPAN_MM);
   const xsMm = Array.from(
     { length: gapCount + 1 },
@@ -128,7 +128,7 @@ function paintTrap(painter: Painter, pipeLengthMm: number): SvgNode[] {
 
 /** The bottle trap that shows under a sink where no cabinet hides it. */
 export function buildTrapLayer(key: string, xMm: number, depthMm: number): SceneLayer {
-  const pipeLengthMm = depthMm * 0.42;
+  const pipeLengthMm = 120 + depthMm * 0.42;
   const heightMm = pipeLengthMm + 95;
   return {
     key,

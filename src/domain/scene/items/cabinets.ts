@@ -151,9 +151,9 @@ function paintFinish(
       ),
     ]),
     fillPath(
-      formatRectangle(xRange.min, 0, coveredWidthMm, painter.isDetailed ? 80 : 30),
+      formatRectangle(xRange.min, 0, coveredWidthMm, painter.isDetailed ? 80 : 26),
       painter.defineLinear('overhang', DOWN, [
-        [0, SHADOW_COLOR, 0.62],
+        [0, SHADOW_COLOR, 0.55],
         [0.4, SHADOW_COLOR, 0.26],
         [1, SHADOW_COLOR, 0],
       ]),

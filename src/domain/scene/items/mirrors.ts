@@ -7,7 +7,6 @@ import {
   fillPath,
   formatEllipse,
   formatPolygon,
-  formatPolyline,
   formatRoundedRectangle,
   strokePath,
 } from '../paths';
@@ -88,14 +87,6 @@ function paintSurround(painter: Painter, input: MirrorInput): SvgNode[] {
 
 function paintReflection(painter: Painter, input: MirrorInput): SvgNode {
   const { widthMm, heightMm } = input;
-  if (!painter.isDetailed) {
-    const [runMm, riseMm] = [Math.min(widthMm, heightMm) * 0.36, heightMm * 0.4];
-    const streak = formatPolyline([
-      [-runMm * 0.75, -riseMm],
-      [runMm * 0.25, -2 * riseMm],
-    ]);
-    return strokePath(streak, WHITE, 70, { strokeOpacity: 0.4, strokeLinecap: 'round' });
-  }
   const formatStreak = (leftMm: number, streakWidthMm: number): string => {
     const runMm = heightMm * 0.34;
     return formatPolygon([
@@ -118,7 +109,7 @@ function paintMirror(painter: Painter, input: MirrorInput): SvgNode[] {
   const { frame, light } = input.style;
   const glass = createSvgNode('path', {
     d: formatMirror(input, FRAME_WIDTH_MM / 2),
-    fill: painter.defineLinear(
+    fill: painter.defineKeyLinear(
       'glass',
       [0.7, 1],
       [
@@ -134,7 +125,7 @@ function paintMirror(painter: Painter, input: MirrorInput): SvgNode[] {
     placeOnPlane(input.bottomMm, 0, [
       ...painter.paintDetails(() => paintSurround(painter, input)),
       glass,
-      paintReflection(painter, input),
+      ...painter.paintDetails(() => [paintReflection(painter, input)]),
       ...(light === 'strip' ? [strokePath(formatMirror(input, 40), '#fffdf4', 18)] : []),
     ]),
   ];
