@@ -37,7 +37,7 @@ export function OverrideSheet({
       label={`Your price per ${price.unitLabel}`}
       suffix={currency}
       hint={`The collection’s price is ${formatMoney(price.collectionPrice, currency)}.`}
-      value={unitPrice}
+      value={unitPrice.toFixed()}
       minDecimalCount={2}
       schema={priceFieldSchema}
       onSubmit={savePrice}
