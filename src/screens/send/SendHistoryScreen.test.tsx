@@ -1,16 +1,20 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createTestSend } from '../../../dev/fixtures/emailSend';
 import { encodeTableEntries } from '../../../dev/fixtures/storageEntries';
-import { pressButton, pressByRole, renderApp } from '../../../dev/testing/renderApp';
+import { advanceTime, pressButton, pressByRole, renderApp } from '../../../dev/testing/renderApp';
 import type { EmailSend } from '../../domain/emailSend';
 import { sendTable } from '../../store/outbox/table';
 
 jest.useFakeTimers();
 
 async function openHistory(sends: EmailSend[]) {
-  await renderApp({ storageEntries: encodeTableEntries(sendTable, sends), isOnline: false });
+  const services = await renderApp({
+    storageEntries: encodeTableEntries(sendTable, sends),
+    isOnline: false,
+  });
   await pressByRole('tab', 'Settings');
   await pressButton(/^Send history/);
+  return services;
 }
 
 test('leads from an empty history to the projects', async () => {
@@ -44,4 +48,16 @@ test('offers no Retry for a send without its PDF', async () => {
 
   expect(screen.getByText(/Failed\. No PDF\./)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Retry/ })).toBeNull();
+});
+
+test('a cancelled email does not go out on reconnecting', async () => {
+  const services = await openHistory([createTestSend()]);
+  await pressButton('Cancel the email to buyer@hotel.example');
+
+  await pressButton('Cancel email');
+
+  act(() => services.connectivity.setOnline(true));
+  await advanceTime(1000);
+  expect(screen.getByText('No emails yet')).toBeOnTheScreen();
+  expect(services.endpoint.requestLog).toEqual(['GET /collection/manifest']);
 });

@@ -13,6 +13,7 @@ import { createFileName } from '../../domain/documents';
 import type { EmailSend } from '../../domain/emailSend';
 import { selectIsOnline } from '../../store/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
+import { CancelSendButton } from './CancelSendButton';
 import { APPEARANCE_BY_STATUS, formatStatus, formatStatusDetail } from './sendStatus';
 import type { SendSubject } from './sendSubject';
 
@@ -60,6 +61,7 @@ export function SendResult({
           subtitle={subject.describeAttachment(send.includeEstimate)}
         />
       </ListSection>
+      {send.status === 'queued' && <CancelSendButton send={send} label="Cancel this email" />}
     </>
   );
 }

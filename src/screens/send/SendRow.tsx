@@ -6,6 +6,7 @@ import { canRetrySend, type EmailSend } from '../../domain/emailSend';
 import { selectIsOnline } from '../../store/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { retrySend } from '../../store/outbox/thunks';
+import { CancelSendButton } from './CancelSendButton';
 import { APPEARANCE_BY_STATUS, formatStatus } from './sendStatus';
 
 interface SendRowProps {
@@ -25,13 +26,17 @@ export const SendRow = memo(function SendRowView({ send, showTitle }: SendRowPro
       title={send.recipient}
       subtitle={showTitle ? `${send.title}\n${status}` : status}
       trailing={
-        canRetrySend(send) && (
-          <Button
-            label="Retry"
-            variant="text"
-            aria-label={`Retry the email to ${send.recipient}`}
-            onPress={() => dispatch(retrySend(send.id))}
-          />
+        send.status === 'queued' ? (
+          <CancelSendButton key={send.id} send={send} label="Cancel" />
+        ) : (
+          canRetrySend(send) && (
+            <Button
+              label="Retry"
+              variant="text"
+              aria-label={`Retry the email to ${send.recipient}`}
+              onPress={() => dispatch(retrySend(send.id))}
+            />
+          )
         )
       }
     />

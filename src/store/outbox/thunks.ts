@@ -74,13 +74,26 @@ export function retrySend(sendId: string): AppThunk {
   };
 }
 
-/** Deletes the sends of `source` and their PDFs. All records must be loaded. */
-export function deleteSends(source: SendSource): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const sendIds = selectSourceSends(getState(), source).map(send => send.id);
+function deleteSendsById(sendIds: string[]): AppThunk<Promise<void>> {
+  return async dispatch => {
     dispatch(sendsDeleted(sendIds));
     if (await dispatch(flushWrites())) {
       await dispatch(removeSendPdfs(sendIds));
     }
   };
+}
+
+/** Does nothing once the upload has started. */
+export function cancelSend(sendId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (selectSend(getState(), sendId)?.status === 'queued') {
+      await dispatch(deleteSendsById([sendId]));
+    }
+  };
+}
+
+/** Deletes the sends of `source` and their PDFs. All records must be loaded. */
+export function deleteSends(source: SendSource): AppThunk<Promise<void>> {
+  return (dispatch, getState) =>
+    dispatch(deleteSendsById(selectSourceSends(getState(), source).map(send => send.id)));
 }
