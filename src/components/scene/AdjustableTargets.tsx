@@ -21,7 +21,7 @@ const SINK_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ITEM_ACTIONS = [...SINK_ACTIONS, { name: 'activate' }, { name: 'remove', label: 'Remove' }];
 
 /** `itemId` is null for the sinks. */
-export type TargetActionHandler = (itemId: string | null, actionName: string) => void;
+type TargetActionHandler = (itemId: string | null, actionName: string) => void;
 
 interface AdjustableTargetProps {
   itemId: string | null;

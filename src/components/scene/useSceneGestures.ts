@@ -23,7 +23,7 @@ import type { DragPositions } from './LayerMover';
 
 const SNAP_DISTANCE = 7;
 
-export interface SceneSnapshot {
+interface SceneSnapshot {
   project: Project;
   collection: CollectionRecords;
   layers: SceneLayer[];

@@ -7,7 +7,7 @@ import { roundCoordinate } from './paths';
 const TILE_OVERLAP = 1.5;
 const MAX_THUMBNAIL_COLUMN_COUNT = 2;
 
-export interface TileRow {
+interface TileRow {
   y: number;
   height: number;
 }

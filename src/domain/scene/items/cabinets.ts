@@ -194,7 +194,7 @@ function paintFronts(
   ];
 }
 
-export interface CabinetFitting {
+interface CabinetFitting {
   xMm: number;
   undersideMm: number;
   topDepthMm: number;

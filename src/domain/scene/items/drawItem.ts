@@ -13,7 +13,7 @@ const CLEARED_VESSEL_HEIGHT_MM = 45;
 const MIN_WALL_FAUCET_RISE_MM = 170;
 const WALL_FAUCET_CLEARANCE_MM = { upstand: 60, vessel: 95 };
 
-export interface ItemPlacement {
+interface ItemPlacement {
   xMm: number;
   yMm: number;
   widthMm: number;
