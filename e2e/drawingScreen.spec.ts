@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { createTestProjectWithSink, editTestProject } from '../dev/fixtures/project';
 import { createStorageEntries } from '../dev/fixtures/storageEntries';
+import { pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { readPdf } from './support/pdf';
 import { DEVICES } from './support/preview';
@@ -18,7 +19,7 @@ test.beforeEach(async ({ page, launchApp }) => {
   });
   await launchApp({ storageEntries });
   await page.getByRole('button', { name: /^Hotel 2F,/ }).click();
-  await page.getByRole('button', { name: 'Drawing', exact: true }).click();
+  await pressButton(page, 'Drawing');
 });
 
 function measureSmallestFontSize(page: Page): Promise<number> {
@@ -58,11 +59,11 @@ test('a pinch enlarges the drawing', async ({ page }) => {
 test('Export PDF shares the drawing and the estimate under the name of the project', async ({
   page,
 }) => {
-  await page.getByRole('button', { name: 'Export PDF' }).click();
+  await pressButton(page, 'Export PDF');
   await page.getByRole('switch', { name: 'Include the estimate' }).click();
   const downloadPromise = page.waitForEvent('download');
 
-  await page.getByRole('button', { name: 'Share PDF' }).click();
+  await pressButton(page, 'Share PDF');
 
   const download = await downloadPromise;
   const { pages } = await readPdf(await readFile(await download.path()));

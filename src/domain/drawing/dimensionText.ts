@@ -9,12 +9,7 @@ export function listDimensionTexts(lengthsMm: readonly number[], unit: DisplayUn
 
 /** `1219`, or in inches `48" [1219]`. */
 export function formatDimension(lengthMm: number, unit: DisplayUnit): string {
-  return formatDimensions([lengthMm], unit);
-}
-
-/** `456 × 300`, or in inches `18" × 12" [457 × 305]`. */
-export function formatDimensions(lengthsMm: readonly number[], unit: DisplayUnit): string {
-  return listDimensionTexts(lengthsMm, unit).join(' ');
+  return listDimensionTexts([lengthMm], unit).join(' ');
 }
 
 export const UNIT_NOTES: Record<DisplayUnit, string> = {
