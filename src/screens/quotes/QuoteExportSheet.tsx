@@ -51,7 +51,7 @@ export function QuoteExportSheet({
             label={isExporting ? 'Creating PDF…' : 'Share PDF'}
             icon={Share}
             loading={isExporting}
-            onPress={() => void exportPdf()}
+            onPress={exportPdf}
           />
         </>
       }

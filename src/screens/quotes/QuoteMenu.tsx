@@ -79,7 +79,7 @@ export function QuoteMenu({ quote, onClose, onDeleted }: QuoteMenuProps): ReactN
             label: 'Duplicate',
             description: 'A new quote with the same tops',
             icon: Copy,
-            onPress: () => void duplicateAndOpen(quote),
+            onPress: () => duplicateAndOpen(quote),
           },
           {
             label: 'Delete',

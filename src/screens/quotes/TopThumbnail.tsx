@@ -1,4 +1,4 @@
-import ImageOff from 'lucide-react-native/icons/image-off';
+import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -10,7 +10,7 @@ import type { Project } from '../../domain/project';
 const SIZE = { width: 76, height: 57 };
 
 export interface TopThumbnailProps {
-  /** Undefined for a deleted project. */
+  /** Undefined for a deleted project, and for a quote without lines. */
   project: Project | undefined;
   collection: CollectionRecords;
 }
@@ -22,7 +22,7 @@ export function TopThumbnail({ project, collection }: TopThumbnailProps): ReactN
       {project ? (
         <SceneThumbnail project={project} collection={collection} focus="size" {...SIZE} />
       ) : (
-        <Icon icon={ImageOff} tone="secondary" />
+        <Icon icon={Layers} tone="secondary" />
       )}
     </View>
   );

@@ -19,9 +19,10 @@ export function ExpiryBanner({ quote: { id, expiryDate } }: { quote: Quote }): R
     countRemainingDays(expiryDate, today) < 0 && (
       <Banner
         tone="warning"
-        message={`Expired on ${formatDate(expiryDate)}.`}
+        title={`Expired on ${formatDate(expiryDate)}`}
+        message={`Renew it for ${DEFAULT_VALIDITY_DAY_COUNT} days from today.`}
         action={{
-          label: `Renew for ${DEFAULT_VALIDITY_DAY_COUNT} days`,
+          label: 'Renew',
           onPress: () => dispatch(editQuote(id, { expiryDate: renewedExpiryDate })),
         }}
       />

@@ -108,7 +108,7 @@ test('sets the expiry date from a number of days', async () => {
 test('renews an expired quote', async () => {
   await openQuote({ quotes: [createTestQuote({ expiryDate: '2027-01-09' })] });
 
-  await pressButton('Renew for 30 days');
+  await pressButton('Renew');
 
   expect(screen.getByRole('button', { name: 'Valid until, 9 Feb 2027' })).toBeVisible();
 });
