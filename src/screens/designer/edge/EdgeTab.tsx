@@ -25,7 +25,7 @@ export function EdgeTab({ projectId }: DesignProps): ReactNode {
         label="Edge profile"
         options={listChoices(edges, edgeProfileId)}
         selectedId={edgeProfileId}
-        optionWidth={112}
+        optionWidth={128}
         renderOption={edge => (
           <OptionCard
             title={edge.name}
