@@ -7,6 +7,7 @@ import { createStorageEntries } from '../dev/fixtures/storageEntries';
 import { collectionSchema } from '../src/domain/collection';
 import { DEFAULT_PRICING_SETTINGS } from '../src/domain/pricing';
 import { createProjectFromTemplate, PROJECT_TEMPLATES } from '../src/domain/templates';
+import { fillField, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { readAttachedPdf, readPdf } from './support/pdf';
 
@@ -38,20 +39,16 @@ const EXPECTED_AMOUNTS = [
   ...['693,139.60', '34,656.98', '131,696.52', '790,179.14'],
 ];
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function saveField(page: Page, label: string, text: string): Promise<void> {
-  await page.getByRole('textbox', { name: label, exact: true }).fill(text);
+  await fillField(page, label, text);
   await pressButton(page, 'Save');
 }
 
 async function enterHotelQuote(page: Page): Promise<void> {
   await page.getByRole('radio', { name: 'Quotes' }).click();
   await pressButton(page, 'Create a quote');
-  await page.getByLabel('Client’s name').fill('Harbour Hotel');
-  await page.getByLabel('Email (optional)').fill(RECIPIENT);
+  await fillField(page, 'Client’s name', 'Harbour Hotel');
+  await fillField(page, 'Email (optional)', RECIPIENT);
   await pressButton(page, 'Create quote');
   await pressButton(page, /^Add tops/);
   for (const { design } of HOTEL_LINES) {
@@ -59,7 +56,7 @@ async function enterHotelQuote(page: Page): Promise<void> {
   }
   await pressButton(page, 'Add 3 lines');
   for (const [index, { quantity }] of HOTEL_LINES.entries()) {
-    await page.getByLabel(`Quantity of line ${index + 1}`, { exact: true }).fill(String(quantity));
+    await fillField(page, `Quantity of line ${index + 1}`, String(quantity));
   }
   await pressButton(page, /^Add a service/);
   await pressButton(page, 'Delivery');

@@ -5,7 +5,7 @@ import { getBlockingMessage, type Project } from '../project';
 import type { Quote, QuoteLine } from './schema';
 import { calculateLineTotal, calculateQuoteTotals, type QuoteTotals } from './totals';
 
-export interface QuotePricingContext {
+interface QuotePricingContext {
   projects: Record<string, Project>;
   collection: Collection;
   pricing: PricingSettings;

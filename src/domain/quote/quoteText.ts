@@ -5,7 +5,7 @@ import { formatDecimal } from '../settings';
 import type { Quote } from './schema';
 import type { QuoteTotals } from './totals';
 
-export interface TotalsRow {
+interface TotalsRow {
   label: string;
   value: string;
 }

@@ -13,7 +13,7 @@ interface LineAmounts {
   quantity: Big.BigSource;
 }
 
-export interface QuoteAmounts {
+interface QuoteAmounts {
   lines: readonly LineAmounts[];
   serviceAmounts: readonly Big.BigSource[];
   discountPercent: Big.BigSource;

@@ -20,7 +20,7 @@ export function TopThumbnail({ project, collection }: TopThumbnailProps): ReactN
   return (
     <View style={styles.frame}>
       {project ? (
-        <SceneThumbnail project={project} collection={collection} focus="size" {...SIZE} />
+        <SceneThumbnail project={project} collection={collection} focus="shade" {...SIZE} />
       ) : (
         <Icon icon={Layers} tone="secondary" />
       )}

@@ -136,7 +136,7 @@ export function layoutSchedule(
     const scene = buildScenePicture(line.project, content.collection, {
       aspectRatio: PICTURE_SIZE_PT.width / PICTURE_SIZE_PT.height,
       detail: 'thumbnail',
-      focus: 'size',
+      focus: 'shade',
       idPrefix: 'scene',
     });
     const text = layoutTableRow(cells, { columns, rowPadding: 0, ruleColor: 'none' });
