@@ -43,3 +43,9 @@ test('does not render a node again while it keeps its identity', () => {
   screen.rerender(<Picture nodes={[IMAGE_NODE, createSvgNode('rect')]} resolveUri={resolveUri} />);
   expect(resolveUri).toHaveBeenCalledTimes(1);
 });
+
+test('clips by the nonzero rule, for which Android reads the clip path at each draw', () => {
+  const nonzeroRule = 1;
+  render(<Picture nodes={[createSvgNode('path', { d: 'M0 0h9v9z', clipPath: 'url(#top)' })]} />);
+  expect(getNativeProps('RNSVGPath').clipRule).toBe(nonzeroRule);
+});

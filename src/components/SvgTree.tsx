@@ -53,8 +53,10 @@ function renderNodes(nodes: readonly SvgNode[]): ReactNode[] {
 
 const SvgElement = memo(function SvgNodeElement({ node }: { node: SvgNode }) {
   const Component = COMPONENT_BY_TAG[node.tag];
+  // With the library's default rule, Android caches a clip path and misses a change of its outline.
+  const clipRule = node.attributes.clipPath ? 'nonzero' : undefined;
   return (
-    <Component {...node.attributes}>
+    <Component clipRule={clipRule} {...node.attributes}>
       {typeof node.children === 'string' ? node.children : renderNodes(node.children)}
     </Component>
   );
