@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { Svg } from 'react-native-svg';
+import { Rect, Svg } from 'react-native-svg';
 import { createSvgNode, type SvgNode } from '../domain/svg';
 import { ImageUriProvider } from './ImageUriProvider';
 import { SvgTree } from './SvgTree';
@@ -48,4 +48,20 @@ test('clips by the nonzero rule, for which Android reads the clip path at each d
   const nonzeroRule = 1;
   render(<Picture nodes={[createSvgNode('path', { d: 'M0 0h9v9z', clipPath: 'url(#top)' })]} />);
   expect(getNativeProps('RNSVGPath').clipRule).toBe(nonzeroRule);
+});
+
+test('replaces the native view of a node that loses an attribute', () => {
+  const { rerender } = render(
+    <Picture nodes={[createSvgNode('rect', { strokeDasharray: '4 2' })]} />,
+  );
+  const dashedRect = screen.UNSAFE_getByType(Rect).instance;
+  rerender(<Picture nodes={[createSvgNode('rect', { strokeDasharray: undefined })]} />);
+  expect(screen.UNSAFE_getByType(Rect).instance === dashedRect).toBe(false);
+});
+
+test('keeps the native view of a node whose values change', () => {
+  const { rerender } = render(<Picture nodes={[createSvgNode('rect', { x: 1 })]} />);
+  const firstRect = screen.UNSAFE_getByType(Rect).instance;
+  rerender(<Picture nodes={[createSvgNode('rect', { x: 2 })]} />);
+  expect(screen.UNSAFE_getByType(Rect).instance === firstRect).toBe(true);
 });

@@ -40,13 +40,18 @@ const COMPONENT_BY_TAG: Record<SvgTag, ElementType> = {
   stop: Stop,
 };
 
+/** iOS keeps a removed `transform` or `strokeDasharray`, so other attribute names need a new view. */
+function getNodeKey({ attributes }: SvgNode, index: number): string {
+  return `${index}:${Object.keys(attributes).filter(name => attributes[name] !== undefined)}`;
+}
+
 function renderNodes(nodes: readonly SvgNode[]): ReactNode[] {
   return nodes.map((node, index) =>
     // A native gradient reads the props of its direct children, so a stop cannot be wrapped.
     node.tag === 'stop' ? (
       <Stop key={index} {...node.attributes} />
     ) : (
-      <SvgElement key={index} node={node} />
+      <SvgElement key={getNodeKey(node, index)} node={node} />
     ),
   );
 }
