@@ -96,12 +96,12 @@ export function DesignerScreen({ route }: StaticScreenProps<DesignProps>): React
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { backgroundColor: colors.surface },
   sideBySide: { flexDirection: 'row' },
-  stage: { flexGrow: 1, flexBasis: 0, overflow: 'hidden' },
+  // With the keyboard open, only the scene shrinks, so that a field and its message stay in view.
+  // A `minHeight` above the panel's basis would take height from the scene in Yoga, unlike in CSS.
+  stage: { flexGrow: 1, flexShrink: 1, flexBasis: 240, overflow: 'hidden' },
   bottomPanel: {
     flexGrow: 1,
-    flexBasis: 70,
-    // With the keyboard open, the scene gives way so that a field and its message stay in view.
-    minHeight: 310,
+    flexBasis: 310,
     marginTop: -radii.sheet,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
