@@ -32,14 +32,11 @@ export function SwitchRow({
   flush,
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
-  const thumbPosition = useAnimatedStyle(
-    () => ({
-      transform: [
-        { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: MOTION_DURATION_MS }) },
-      ],
-    }),
-    [value],
-  );
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: MOTION_DURATION_MS }) },
+    ],
+  }));
   return (
     <Touchable
       role="switch"
