@@ -6,6 +6,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../components/theme';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { formatDate } from '../../../domain/dates';
 import { countRemainingDays, getCalendarDate, VALIDITY_DAY_RANGE } from '../../../domain/quote';
 
@@ -24,9 +25,10 @@ interface ExpirySheetProps {
 export function ExpirySheet({ expiryDate, onChange, onClose }: ExpirySheetProps): ReactNode {
   const dayCount = Math.max(0, countRemainingDays(expiryDate, new Date()));
   const changeDayCount = (count: number): void => onChange(getCalendarDate(new Date(), count));
+  useAnnouncement(formatDate(expiryDate));
   return (
     <Sheet title="Valid until" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
-      <Text variant="total" tone="accent" align="center" aria-live="polite">
+      <Text variant="total" tone="accent" align="center">
         {formatDate(expiryDate)}
       </Text>
       <SegmentedControl

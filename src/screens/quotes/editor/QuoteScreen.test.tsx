@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createTestProject } from '../../../../dev/fixtures/project';
 import { createTestQuote, createTestRevision } from '../../../../dev/fixtures/quote';
 import { openQuote } from '../../../../dev/testing/openQuote';
@@ -103,6 +104,15 @@ test('sets the expiry date from a number of days', async () => {
 
   await pressButton('Done');
   expect(screen.getByRole('button', { name: 'Valid until, 11 Mar 2027' })).toBeVisible();
+});
+
+test('announces the chosen expiry date', async () => {
+  await openQuote();
+  await pressButton(/^Valid until/);
+
+  await pressByRole('radio', '60 days');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('11 Mar 2027');
 });
 
 test('renews an expired quote', async () => {
