@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   badge: { alignSelf: 'center', paddingVertical: 0, paddingHorizontal: spacing.sm },
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { flexGrow: 1, maxWidth: '100%' },
 });

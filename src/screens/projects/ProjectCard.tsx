@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { useIsLargeText } from '../../components/fontScale';
 import { IconButton } from '../../components/IconButton';
 import { SceneThumbnail } from '../../components/scene';
 import { APPEARANCE_BY_SEVERITY } from '../../components/severity';
@@ -39,6 +40,7 @@ export const ProjectCard = memo(function ProjectCardView({
   const pricing = useAppSelector(selectPricing);
   const { shade, details, total, badges } = getCardContent(project, context, pricing);
   const date = formatRelativeDate(project.updatedAt, new Date(todayMs));
+  const isLargeText = useIsLargeText();
   const thumbnailHeight = Math.round(width / THUMBNAIL_ASPECT_RATIO);
 
   return (
@@ -72,12 +74,12 @@ export const ProjectCard = memo(function ProjectCardView({
             <Text variant="headline" style={styles.mainText}>
               {project.name}
             </Text>
-            <Text variant="headline" tabular>
+            <Text variant="headline" tabular maxFontSizeMultiplier={1.4}>
               {total}
             </Text>
           </View>
           <View style={styles.row}>
-            <View style={[styles.mainText, styles.details]}>
+            <View style={[styles.mainText, styles.details, isLargeText && styles.fullWidth]}>
               {shade && (
                 <Swatch
                   imageReference={shade.swatchUrl}
@@ -116,6 +118,8 @@ const styles = StyleSheet.create({
   texts: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   // A long total, or large text, moves to a line of its own instead of breaking.
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: spacing.md },
-  mainText: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  // With `flexShrink`, Yoga would ignore this basis and never wrap the row.
+  mainText: { flexGrow: 1, flexBasis: '45%' },
+  fullWidth: { flexBasis: '100%' },
   details: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

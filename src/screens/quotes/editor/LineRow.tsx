@@ -127,6 +127,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  totals: { flexGrow: 1, flexShrink: 1 },
+  totals: { flexGrow: 1, maxWidth: '100%' },
   badge: { alignSelf: 'center' },
 });
