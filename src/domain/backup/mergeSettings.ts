@@ -1,40 +1,17 @@
-import Big from 'big.js';
 import { findRecord, type CollectionRecords } from '../collection';
-import type { PricingSettings } from '../pricing';
-import { createDefaultSettings, type PriceConversion, type Settings } from '../settings';
-
-/** Leaves out what gathers through mere use: favourites, recent shades and the quote counter. */
-function serializeChoices(settings: Settings): string {
-  const { pricing } = settings;
-  const decimals = [
-    pricing.exchangeRate,
-    pricing.coefficient,
-    pricing.cutoutPrice,
-    pricing.upstandPricePerM,
-    settings.defaultTaxPercent,
-  ];
-  return JSON.stringify([
-    decimals.map(decimal => new Big(decimal).toFixed()),
-    pricing.currency,
-    pricing.edgePriceOverrides,
-    pricing.shadePriceOverrides,
-    settings.senderName,
-    settings.senderEmail,
-    settings.displayUnit,
-    settings.paperSize,
-    settings.isClientView,
-    settings.customSinkModels,
-    Object.values(settings.company),
-    settings.quoteTerms,
-  ]);
-}
-
-export function areSettingsUntouched(settings: Settings, collectionCurrency: string): boolean {
-  return serializeChoices(settings) === serializeChoices(createDefaultSettings(collectionCurrency));
-}
+import {
+  convertSettingsPrices,
+  createDefaultSettings,
+  listSettingsPrices,
+  type CurrencyChoice,
+  type PriceConversion,
+  type Settings,
+} from '../settings';
+import { replaceDefaultChoices } from './choices';
+import type { Backup, UserData } from './schema';
 
 /** A price typed in euros stays the same in euros, even when the two devices' rates differ. */
-export function getRestoreConversion(from: PricingSettings, to: PricingSettings): PriceConversion {
+export function getRestoreConversion(from: CurrencyChoice, to: CurrencyChoice): PriceConversion {
   return from.currency === to.currency
     ? { fromRate: 1, toRate: 1 }
     : { fromRate: from.exchangeRate, toRate: to.exchangeRate };
@@ -45,8 +22,8 @@ function listMissingRecords<T extends { id: string }>(records: T[], knownRecords
 }
 
 /** Adds the overrides, favourites and own sinks that `settings` lacks. Both share a currency. */
-export function addMissingSettings(settings: Settings, additions: Settings): Settings {
-  const { pricing, favoriteShadeIds, customSinkModels } = settings;
+function addMissingSettings(settings: Settings, additions: Settings): Settings {
+  const { pricing, favoriteShadeIds, recentShadeIds, customSinkModels } = settings;
   return {
     ...settings,
     pricing: {
@@ -61,11 +38,44 @@ export function addMissingSettings(settings: Settings, additions: Settings): Set
       },
     },
     favoriteShadeIds: [...new Set([...favoriteShadeIds, ...additions.favoriteShadeIds])],
+    recentShadeIds: recentShadeIds.length > 0 ? recentShadeIds : additions.recentShadeIds,
     customSinkModels: [
       ...customSinkModels,
       ...listMissingRecords(additions.customSinkModels, customSinkModels),
     ],
   };
+}
+
+/** Returns `settings` with its own prices in the currency of `target`. */
+export function convertToCurrency(settings: Settings, target: CurrencyChoice): Settings {
+  if (settings.pricing.currency === target.currency) {
+    return settings;
+  }
+  const { currency, exchangeRate } = target;
+  const converted = convertSettingsPrices(settings, getRestoreConversion(settings.pricing, target));
+  return { ...converted, pricing: { ...converted.pricing, currency, exchangeRate } };
+}
+
+/** Typing a price chooses its currency, even when that is the default one. */
+function hasChosenCurrency({ settings, quotes }: UserData, defaults: Settings): boolean {
+  return (
+    settings.pricing.currency !== defaults.pricing.currency ||
+    listSettingsPrices(settings).join() !== listSettingsPrices(defaults).join() ||
+    quotes.some(quote => quote.serviceLines.length > 0)
+  );
+}
+
+/** Keeps every choice made on the device. All else comes from the backup. */
+export function mergeSettings(backup: Backup, device: UserData): Settings {
+  const defaults = createDefaultSettings(backup.collectionCurrency);
+  const { pricing } = hasChosenCurrency(device, defaults) ? device.settings : backup.settings;
+  const backupSettings = convertToCurrency(backup.settings, pricing);
+  const settings = replaceDefaultChoices(
+    convertToCurrency(device.settings, pricing),
+    convertToCurrency(defaults, pricing),
+    backupSettings,
+  );
+  return addMissingSettings(settings, backupSettings);
 }
 
 /** Appends to `restoredRecords`, as inactive, each of `records` that `collection` lacks. */

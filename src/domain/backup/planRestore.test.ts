@@ -7,7 +7,8 @@ import { exceedsPriceLimit, planRestore, type DeviceData } from './planRestore';
 import type { UserData } from './schema';
 
 const EUROS = { currency: 'EUR', exchangeRate: '0.5' };
-const OWN_SETTINGS = createTestSettings({ coefficient: '1.2' });
+const OWN_SETTINGS = createTestSettings({ coefficient: '1.2', cutoutPrice: '700' });
+const COMPANY = { name: 'Ana Stone', address: 'Porto', phone: '', email: '', taxId: 'PT1' };
 const QUOTE_WITH_SERVICE = createTestQuote({
   serviceLines: [{ id: 'delivery', label: 'Delivery', amount: '50' }],
 });
@@ -75,6 +76,46 @@ describe('settings', () => {
     });
   });
 
+  test.each([{ displayUnit: 'in' }, { paperSize: 'letter' }, { senderEmail: 'new@example.com' }])(
+    "a device with only %j set takes the backup's other settings",
+    deviceChoice => {
+      const settings = createTestSettings(
+        { ...EUROS, coefficient: '1.4', cutoutPrice: '90' },
+        { company: COMPANY, senderEmail: 'old@example.com', defaultTaxPercent: '23' },
+      );
+
+      const plan = planTestRestore(
+        { settings },
+        { settings: createTestSettings({}, deviceChoice) },
+      );
+
+      expect(plan.settings).toEqual({
+        ...settings,
+        ...deviceChoice,
+      });
+    },
+  );
+
+  test("a default price that was only converted takes the backup's, converted", () => {
+    const plan = planTestRestore(
+      { settings: createTestSettings({ cutoutPrice: '100' }) },
+      { settings: createTestSettings({ ...EUROS, cutoutPrice: '300' }) },
+    );
+
+    expect(plan.settings.pricing).toMatchObject({ ...EUROS, cutoutPrice: '50' });
+  });
+
+  test("does not mix two companies' details", () => {
+    const company = { ...COMPANY, name: 'Other', taxId: '' };
+
+    const plan = planTestRestore(
+      { settings: createTestSettings({}, { company: COMPANY }) },
+      { settings: createTestSettings({}, { company }) },
+    );
+
+    expect(plan.settings.company).toEqual(company);
+  });
+
   test('a device with a service line keeps its currency', () => {
     const plan = planTestRestore(
       { settings: createTestSettings(EUROS) },
@@ -84,11 +125,13 @@ describe('settings', () => {
     expect(plan.settings.pricing.currency).toBe('USD');
   });
 
-  test('a device with its own settings only gains what it lacks, converted', () => {
+  test('a device with its own prices keeps them and its currency, and gains what it lacks', () => {
     const backupSettings = createTestSettings(
       {
         ...EUROS,
         coefficient: '3',
+        cutoutPrice: '300',
+        upstandPricePerM: '400',
         shadePriceOverrides: { s101: '10', s412: '20' },
         edgePriceOverrides: { bevel: '30' },
       },
@@ -101,13 +144,21 @@ describe('settings', () => {
 
     const plan = planTestRestore(
       { settings: backupSettings },
-      { settings: createTestSettings({ shadePriceOverrides: { s101: '7' } }) },
+      { settings: createTestSettings({ coefficient: '2', shadePriceOverrides: { s101: '7' } }) },
     );
 
     expect(plan.settings).toEqual(
       createTestSettings(
-        { shadePriceOverrides: { s101: '7', s412: '40' }, edgePriceOverrides: { bevel: '60' } },
-        { favoriteShadeIds: ['s412'], customSinkModels: [createTestCustomSink({ price: '80' })] },
+        {
+          coefficient: '2',
+          shadePriceOverrides: { s101: '7', s412: '40' },
+          edgePriceOverrides: { bevel: '60' },
+        },
+        {
+          senderName: 'Ana',
+          favoriteShadeIds: ['s412'],
+          customSinkModels: [createTestCustomSink({ price: '80' })],
+        },
       ),
     );
   });

@@ -3,12 +3,13 @@ import type { Collection } from '../collection';
 import { MAX_PRICE } from '../money';
 import type { Project } from '../project';
 import { convertQuotePrices, type Quote, type QuoteRevision } from '../quote';
-import { convertSettingsPrices, listSettingsPrices, type Settings } from '../settings';
+import { listSettingsPrices, type Settings } from '../settings';
+import { listDifferentChoices, type ChoiceName } from './choices';
 import {
   addMissingRecords,
-  addMissingSettings,
-  areSettingsUntouched,
+  convertToCurrency,
   getRestoreConversion,
+  mergeSettings,
 } from './mergeSettings';
 import type { Backup, UserData } from './schema';
 
@@ -31,7 +32,8 @@ export interface RestorePlan {
   revisions: RecordChanges<QuoteRevision>;
   /** The device's settings after the restore. */
   settings: Settings;
-  takesBackupSettings: boolean;
+  /** The settings that take the backup's value, and those that keep another one. */
+  choices: Record<'updated' | 'skipped', ChoiceName[]>;
   /** How many of each `settings` has more than the device has now. */
   addedCounts: Record<'overrides' | 'favorites' | 'customSinks' | 'restoredRecords', number>;
 }
@@ -76,24 +78,10 @@ function countAdditions(before: Settings, after: Settings): RestorePlan['addedCo
   };
 }
 
-/** Service lines are in the device's currency, so the settings must stay while one exists. */
-function canTakeBackupSettings(backup: Backup, device: DeviceData): boolean {
-  return (
-    areSettingsUntouched(device.settings, backup.collectionCurrency) &&
-    !areSettingsUntouched(backup.settings, backup.collectionCurrency) &&
-    device.quotes.every(quote => quote.serviceLines.length === 0)
-  );
-}
-
 /** Works out what `backup` adds to `device`. Nothing that is as new or newer is replaced. */
 export function planRestore(backup: Backup, device: DeviceData): RestorePlan {
-  const takesBackupSettings = canTakeBackupSettings(backup, device);
-  const { pricing } = takesBackupSettings ? backup.settings : device.settings;
-  const conversion = getRestoreConversion(backup.settings.pricing, pricing);
   const settings = {
-    ...(takesBackupSettings
-      ? addMissingSettings(backup.settings, device.settings)
-      : addMissingSettings(device.settings, convertSettingsPrices(backup.settings, conversion))),
+    ...mergeSettings(backup, device),
     restoredRecords: addMissingRecords(
       device.settings.restoredRecords,
       backup.records,
@@ -101,6 +89,7 @@ export function planRestore(backup: Backup, device: DeviceData): RestorePlan {
     ),
     nextQuoteNumber: Math.max(device.settings.nextQuoteNumber, backup.settings.nextQuoteNumber),
   };
+  const conversion = getRestoreConversion(backup.settings.pricing, settings.pricing);
   const quotes = backup.quotes.map(quote => convertQuotePrices(quote, conversion));
   return {
     projects: compareRecords(
@@ -117,7 +106,10 @@ export function planRestore(backup: Backup, device: DeviceData): RestorePlan {
       () => false,
     ),
     settings,
-    takesBackupSettings,
+    choices: {
+      updated: listDifferentChoices(device.settings, settings),
+      skipped: listDifferentChoices(convertToCurrency(backup.settings, settings.pricing), settings),
+    },
     addedCounts: countAdditions(device.settings, settings),
   };
 }
@@ -130,11 +122,11 @@ export function hasChanges({
   projects,
   quotes,
   revisions,
-  takesBackupSettings,
+  choices,
   addedCounts,
 }: RestorePlan): boolean {
   return (
-    takesBackupSettings ||
+    choices.updated.length > 0 ||
     [projects, quotes, revisions].some(({ added, updated }) => added.length + updated.length > 0) ||
     Object.values(addedCounts).some(count => count > 0)
   );

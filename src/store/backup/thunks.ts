@@ -104,7 +104,7 @@ export function restoreBackup(backup: Backup): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     await dispatch(gatherUserData());
     // The plan is made again, since the previewed one is stale once anything has changed.
-    const { settings, projects, quotes, revisions, takesBackupSettings } = planRestore(
+    const { settings, projects, quotes, revisions, choices } = planRestore(
       backup,
       selectDeviceData(getState()),
     );
@@ -114,7 +114,9 @@ export function restoreBackup(backup: Backup): AppThunk<Promise<boolean>> {
     dispatch(restoreQuotes(listRestoredRecords(quotes), listRestoredRecords(revisions)));
     const addedIds = [...projects.added, ...quotes.added, ...revisions.added].map(({ id }) => id);
     dispatch(
-      unreadableRecordsReplaced(takesBackupSettings ? [...addedIds, SETTINGS_RECORD_ID] : addedIds),
+      unreadableRecordsReplaced(
+        choices.updated.length > 0 ? [...addedIds, SETTINGS_RECORD_ID] : addedIds,
+      ),
     );
     return dispatch(flushWrites());
   };

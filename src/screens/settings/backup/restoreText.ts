@@ -1,4 +1,9 @@
-import { MAX_BACKUP_SIZE_MB, type RecordChanges, type RestorePlan } from '../../../domain/backup';
+import {
+  MAX_BACKUP_SIZE_MB,
+  type ChoiceName,
+  type RecordChanges,
+  type RestorePlan,
+} from '../../../domain/backup';
 import { formatCount } from '../../../domain/count';
 import type { RestoreProblem } from '../../../store/backup/thunks';
 import { PRICE_LIMIT_MESSAGE } from '../messages';
@@ -17,6 +22,21 @@ export const MESSAGE_BY_PROBLEM: Record<RestoreProblem, string> = {
   unreadable:
     'The file could not be opened. Check that it is a Vanitone backup and is downloaded to this device.',
   priceLimitExceeded: PRICE_LIMIT_MESSAGE,
+};
+
+const LABEL_BY_CHOICE: Record<ChoiceName, string> = {
+  currency: 'Currency',
+  coefficient: 'Coefficient',
+  cutoutPrice: 'Cutout price',
+  upstandPricePerM: 'Upstand price',
+  senderName: 'Your name',
+  senderEmail: 'Your email',
+  displayUnit: 'Units',
+  paperSize: 'Paper size',
+  isClientView: 'Client view',
+  defaultTaxPercent: 'Default tax',
+  quoteTerms: 'Terms',
+  company: 'Company details',
 };
 
 export interface SummaryRow {
@@ -41,6 +61,11 @@ function createCountRow(count: number, noun: string, subtitle?: string): Summary
   return count > 0 ? [{ title: formatCount(count, noun), subtitle }] : [];
 }
 
+function createSettingsRow(choiceNames: ChoiceName[]): SummaryRow[] {
+  const subtitle = choiceNames.map(name => LABEL_BY_CHOICE[name]).join(', ');
+  return choiceNames.length > 0 ? [{ title: 'Settings', subtitle }] : [];
+}
+
 function createRecordRows(plan: RestorePlan, change: keyof RecordChanges<unknown>): SummaryRow[] {
   const projectNames = plan.projects[change].map(project => project.name);
   const quoteNames = plan.quotes[change].map(quote => quote.client.name);
@@ -53,8 +78,7 @@ function createRecordRows(plan: RestorePlan, change: keyof RecordChanges<unknown
 
 /** Leaves out the sections that have no rows. */
 export function summarizeRestore(plan: RestorePlan): SummarySection[] {
-  const { addedCounts, takesBackupSettings } = plan;
-  const settingsRow = { title: 'Settings', subtitle: 'Currency, pricing, units and your details' };
+  const { addedCounts, choices } = plan;
   const sections: SummarySection[] = [
     {
       title: 'Will be added',
@@ -73,12 +97,12 @@ export function summarizeRestore(plan: RestorePlan): SummarySection[] {
     {
       title: 'Will be updated',
       footer: 'The backup’s version replaces the older one on this device.',
-      rows: [...createRecordRows(plan, 'updated'), ...(takesBackupSettings ? [settingsRow] : [])],
+      rows: [...createRecordRows(plan, 'updated'), ...createSettingsRow(choices.updated)],
     },
     {
       title: 'Will be skipped',
       footer: 'This device keeps its own version.',
-      rows: [...createRecordRows(plan, 'skipped'), ...(takesBackupSettings ? [] : [settingsRow])],
+      rows: [...createRecordRows(plan, 'skipped'), ...createSettingsRow(choices.skipped)],
     },
   ];
   return sections.filter(section => section.rows.length > 0);
