@@ -49,13 +49,12 @@ describe('parseDecimal', () => {
     ['1,5', '1.5'],
     ['1.125', '1.125'],
     ['1,125', '1.125'],
-    ['5 %', '5'],
     ['.1', '0.1'],
   ])('reads %j as %s', (text, value) => {
     expect(parseDecimal(text, COEFFICIENT_LIMITS)).toEqual({ isValid: true, value });
   });
 
-  test.each(['', 'x', '0.09', '10.01'])('refuses %j and names the range', text => {
+  test.each(['', 'x', '0.09', '10.01', '5%'])('refuses %j and names the range', text => {
     expect(parseDecimal(text, COEFFICIENT_LIMITS)).toEqual(createRefusal('from 0.10 to 10.00'));
   });
 });

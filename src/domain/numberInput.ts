@@ -51,7 +51,7 @@ export function parsePrice(text: string): NumberInputResult {
 /** Reads a coefficient or a percentage, in which a lone separator is always the decimal point. */
 export function parseDecimal(text: string, limits: DecimalLimits): NumberInputResult {
   const expectedInput = `a number from ${limits.min} to ${limits.max}`;
-  const readings = parseNumberText(text.replace(/%\s*$/, ''));
+  const readings = parseNumberText(text);
   return readings
     ? checkLimits(readings.asDecimal, limits, `Enter ${expectedInput}.`)
     : refuseUnreadable(text, expectedInput);

@@ -25,10 +25,12 @@ export const serviceLineFormSchema = z.object({
   amount: priceFieldSchema,
 });
 
-/** An empty field is 0%. */
-export const percentFieldSchema = allowEmptyField(
-  createDecimalFieldSchema(PERCENT_RANGE),
-).transform(percent => percent ?? '0');
+/** Accepts a percent sign, which a coefficient does not. An empty field is 0%. */
+export const percentFieldSchema = z
+  .string()
+  .transform(text => text.replace(/%\s*$/, ''))
+  .pipe(allowEmptyField(createDecimalFieldSchema(PERCENT_RANGE)))
+  .transform(percent => percent ?? '0');
 
 /** An empty field gives null, which uses the coefficient of the pricing settings. */
 export const ownCoefficientFieldSchema = allowEmptyField(
