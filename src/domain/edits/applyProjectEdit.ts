@@ -2,7 +2,7 @@ import { findRecord } from '../collection';
 import type { Project } from '../project';
 import { applyItemEdit } from './itemEdits';
 import { refitItems } from './refitItems';
-import { applySinkEdit, refitSinks, setSinkModel } from './sinkEdits';
+import { applySinkEdit, refitSinks, reviseSinkModel, setSinkModel } from './sinkEdits';
 import {
   setDepth,
   setEdgeSide,
@@ -26,8 +26,12 @@ function applyCountertopEdit(
   switch (edit.type) {
     case 'setLength':
       return refitToLength(setLength(project, edit.valueMm));
-    case 'setOpening':
-      return refitToLength(setOpening(project, edit.valueMm));
+    case 'setOpening': {
+      const walled = setOpening(project, edit.valueMm);
+      const refitted = refitToLength(walled.project);
+      const messages = [walled.message, refitted.message].filter(Boolean);
+      return { ...refitted, message: messages.join(' ') || undefined };
+    }
     case 'setDepth':
       return { project: setDepth(project, edit.valueMm) };
     case 'setThickness':
@@ -55,6 +59,8 @@ function applyCountertopEdit(
       };
     case 'setSinkModel':
       return setSinkModel(project, edit, collection);
+    case 'reviseSinkModel':
+      return reviseSinkModel(project, edit.sinkId, collection);
     default:
       return sinkModel ? applySinkEdit(project, sinkModel, edit, displayUnit) : { project };
   }

@@ -9,6 +9,7 @@ import {
   getSinkSetbackRange,
   getSinkSpacing,
   getSinkSpacingRange,
+  hasSinkRoomAlongLength,
   isSinkPlacementValid,
   MOUNT_LABELS,
   SINK_COUNT_RANGE,
@@ -71,6 +72,35 @@ export function setSinkModel(
       model,
     ),
   };
+}
+
+/**
+ * Replaces the model with a corrected copy of it, and keeps the position where that has room. It
+ * takes a copy that does not fit too: the project is then blocked, not cut to the earlier sizes.
+ */
+export function reviseSinkModel(
+  project: Project,
+  sinkId: string,
+  collection: CollectionRecords,
+): EditResult {
+  const previousModel = findRecord(collection.sinks, project.sinkId);
+  const model = findRecord(collection.sinks, sinkId);
+  const sinkMount = model?.mounts.find(mount => mount === project.sinkMount) ?? model?.mounts[0];
+  if (!previousModel || !model || !sinkMount) {
+    return { project };
+  }
+  const sinkFrontSetbackMm = sinkMount === project.sinkMount ? project.sinkFrontSetbackMm : null;
+  const revised = { ...project, sinkId, sinkMount, sinkFrontSetbackMm };
+  if (model.widthMm === previousModel.widthMm) {
+    return { project: revised };
+  }
+  const placed = areSinksCentered(project, previousModel) ? centerSinks(revised, model) : revised;
+  return hasSinkRoomAlongLength(placed, model)
+    ? { project: placed }
+    : {
+        project: resetSinkLayout(revised, model),
+        message: 'The sink was centred for its new width.',
+      };
 }
 
 function setSinkOffset(

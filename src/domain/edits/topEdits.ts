@@ -69,12 +69,18 @@ export function setWallSide(project: Project, side: EndSide, isWall: boolean): E
   };
 }
 
-export function setOpening(project: Project, openingMm: number): Project {
+export function setOpening(project: Project, openingMm: number): EditResult {
   const walledProject = END_SIDES.reduce(
     (current, side) => setWallSide(current, side, true).project,
     project,
   );
-  return setLength(walledProject, openingMm - 2 * WALL_GAP_MM);
+  const hasLostEdge = walledProject.edgeSides.length < project.edgeSides.length;
+  return {
+    project: setLength(walledProject, openingMm - 2 * WALL_GAP_MM),
+    message: hasLostEdge
+      ? 'Both ends are now against a wall, so only the front edge is finished.'
+      : undefined,
+  };
 }
 
 export function setEdgeSide(project: Project, side: EndSide, isOn: boolean): EditResult {

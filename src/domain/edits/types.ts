@@ -28,6 +28,8 @@ export type SinkEdit =
 
 export type SinkModelEdit = { type: 'setSinkModel'; sinkId: string | null; mount?: SinkMount };
 
+type SinkRevisionEdit = { type: 'reviseSinkModel'; sinkId: string };
+
 export type ItemEdit =
   | { type: 'addItem'; modelId: InteriorModelId }
   | { type: 'removeItem'; itemId: string }
@@ -35,7 +37,7 @@ export type ItemEdit =
   | { type: 'setItemModel'; itemId: string; modelId: InteriorModelId }
   | { type: 'setCabinetWidth'; itemId: string; valueMm: number };
 
-export type ProjectEdit = TopEdit | SinkEdit | SinkModelEdit | ItemEdit;
+export type ProjectEdit = TopEdit | SinkEdit | SinkModelEdit | SinkRevisionEdit | ItemEdit;
 
 export interface EditContext {
   collection: CollectionRecords;

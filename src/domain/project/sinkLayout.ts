@@ -88,14 +88,18 @@ export function canSinkFit(space: SinkSpace, model: SinkModel, mount: SinkMount)
   );
 }
 
+/** Tells whether the margins hold at both ends and between the sinks. */
+export function hasSinkRoomAlongLength(layout: SinkLayout, model: SinkModel): boolean {
+  return (
+    getSinkSpacing(layout, model) >= getSinkSpacingRange(layout, model).min &&
+    layout.sinkLeftMm >= SINK_MARGIN_MM &&
+    getSinkRightOffset(layout, model) >= SINK_MARGIN_MM
+  );
+}
+
 /** Tells whether the project's sinks fit where they are placed. */
 export function isSinkPlacementValid(project: Project, model: SinkModel): boolean {
-  return (
-    canSinkFit(project, model, project.sinkMount) &&
-    getSinkSpacing(project, model) >= getSinkSpacingRange(project, model).min &&
-    project.sinkLeftMm >= SINK_MARGIN_MM &&
-    getSinkRightOffset(project, model) >= SINK_MARGIN_MM
-  );
+  return canSinkFit(project, model, project.sinkMount) && hasSinkRoomAlongLength(project, model);
 }
 
 export function getSinkRim(model: SinkModel, mount: SinkMount): number {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTestSinkModel } from '../../../dev/fixtures/collection';
 import { createTestProject, createTestProjectWithSink } from '../../../dev/fixtures/project';
+import { createTestSettings } from '../../../dev/fixtures/settings';
 import { openDesigner, readSavedProject } from '../../../dev/testing/openDesigner';
 import { enterText, pressButton } from '../../../dev/testing/renderApp';
 
@@ -26,8 +27,9 @@ async function fillNewSinkForm(overrides = {}) {
   }
 }
 
-async function editOwnSink(settings = {}) {
-  const services = await openDesigner(createTestProjectWithSink({ sinkId: 'own' }), 'Sink', {
+async function editOwnSink(settings = {}, projectOverrides = {}) {
+  const project = createTestProjectWithSink({ sinkId: 'own', ...projectOverrides });
+  const services = await openDesigner(project, 'Sink', {
     settings: { customSinkModels: [ownSink], ...settings },
   });
   await pressButton('Edit Caxton');
@@ -82,4 +84,53 @@ test('new geometry leaves the earlier model unchanged for other projects', async
     { ...ownSink, active: false },
     { ...ownSink, id: sinkId, cutoutWidthMm: 450 },
   ]);
+});
+
+test('new geometry keeps the offset and the setback', async () => {
+  const position = { sinkLeftMm: 200, sinkFrontSetbackMm: 60 };
+  const services = await editOwnSink({}, position);
+  await enterText('Cutout corner radius', '40');
+
+  await pressButton('Save sink');
+
+  expect(await readSavedProject(services)).toMatchObject(position);
+});
+
+test('a wider model that would pass the margin is centred', async () => {
+  const services = await editOwnSink({}, { sinkLeftMm: 650 });
+  await enterText('Width', '600');
+
+  await pressButton('Save sink');
+
+  expect((await readSavedProject(services)).sinkLeftMm).toBe(300);
+});
+
+test('new geometry that does not fit blocks the project, so the earlier cutout is not sent', async () => {
+  await editOwnSink();
+  await enterText('Depth', '480');
+  await enterText('Cutout depth', '430');
+  await pressButton('Save sink');
+
+  await pressButton('Drawing');
+
+  expect(screen.getByRole('button', { name: 'Send by email' })).toBeDisabled();
+});
+
+describe('in client view', () => {
+  const { pricing } = createTestSettings({ coefficient: '1.5' });
+
+  test('the form hides the price before the coefficient', async () => {
+    await editOwnSink({ pricing, isClientView: true });
+
+    expect(screen.queryByDisplayValue('100')).toBeNull();
+  });
+
+  test('saving keeps the hidden price', async () => {
+    const services = await editOwnSink({ pricing, isClientView: true });
+    await enterText('Name', 'Caxton Oval');
+
+    await pressButton('Save sink');
+
+    expect(readOwnSinks(services)).toEqual([{ ...ownSink, name: 'Caxton Oval' }]);
+  });
 });

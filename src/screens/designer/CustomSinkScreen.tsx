@@ -27,7 +27,7 @@ export function CustomSinkScreen({
   const { projectId, sinkId = null } = route.params;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { customSinkModels, displayUnit, pricing } = useAppSelector(selectSettings);
+  const { customSinkModels, displayUnit, pricing, isClientView } = useAppSelector(selectSettings);
   const editedModel = findRecord(customSinkModels, sinkId);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const { control, handleSubmit, formState } = useForm<CustomSinkForm, unknown, CustomSinkInput>({
@@ -50,9 +50,14 @@ export function CustomSinkScreen({
     >
       <InlineMessage
         tone="neutral"
-        message="Copy the sizes from the sink's data sheet. The stone is cut to them."
+        message="Copy the sizes from the sink’s data sheet. The stone is cut to them."
       />
-      <CustomSinkFields control={control} unit={displayUnit} currency={pricing.currency} />
+      <CustomSinkFields
+        control={control}
+        unit={displayUnit}
+        currency={pricing.currency}
+        isPriceHidden={isClientView && !!editedModel}
+      />
       {editedModel && (
         <>
           <InlineMessage

@@ -36,6 +36,7 @@ export function saveCustomSink(
       dispatch(removeCustomSink(editedModel));
     }
     dispatch(putCustomSink({ ...input, id, imageUrl: null, active: true, isCustom: true }));
-    dispatch(editProject(projectId, [{ type: 'setSinkModel', sinkId: id }]));
+    const type = editedModel ? 'reviseSinkModel' : 'setSinkModel';
+    dispatch(editProject(projectId, [{ type, sinkId: id }]));
   };
 }

@@ -33,9 +33,15 @@ interface CustomSinkFieldsProps {
   control: Control<CustomSinkForm, unknown, CustomSinkInput>;
   unit: DisplayUnit;
   currency: string;
+  isPriceHidden: boolean;
 }
 
-export function CustomSinkFields({ control, unit, currency }: CustomSinkFieldsProps): ReactNode {
+export function CustomSinkFields({
+  control,
+  unit,
+  currency,
+  isPriceHidden,
+}: CustomSinkFieldsProps): ReactNode {
   const { field: mounts, fieldState: mountsState } = useController({ control, name: 'mounts' });
   const { field: shape } = useController({ control, name: 'shape' });
 
@@ -72,14 +78,18 @@ export function CustomSinkFields({ control, unit, currency }: CustomSinkFieldsPr
       ).map(field => (
         <FormLengthField key={field.name} {...field} control={control} unit={unit} />
       ))}
-      <FormTextField
-        control={control}
-        name="price"
-        label="Price"
-        kind="decimal"
-        suffix={currency}
-        hint="Enter 0 if the client supplies the sink."
-      />
+      {isPriceHidden ? (
+        <InlineMessage tone="neutral" message="Turn off client view to change the price." />
+      ) : (
+        <FormTextField
+          control={control}
+          name="price"
+          label="Price"
+          kind="decimal"
+          suffix={currency}
+          hint="Enter 0 if the client supplies the sink."
+        />
+      )}
     </>
   );
 }

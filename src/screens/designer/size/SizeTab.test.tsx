@@ -47,6 +47,18 @@ test('the opening gives a length 3 mm short of each wall', async () => {
   });
 });
 
+test('the opening says that it removed a finished edge', async () => {
+  await openDesigner(createTestProject({ edgeSides: ['front', 'left'] }));
+  await pressButton('Size from the opening');
+  await enterText('Wall to wall', '1500');
+
+  await pressButton('Set the length');
+
+  expect(
+    screen.getByText('Both ends are now against a wall, so only the front edge is finished.'),
+  ).toBeOnTheScreen();
+});
+
 test('a wall at an end removes its finished edge, with a message', async () => {
   await openDesigner(createTestProject({ edgeSides: ['front', 'left'] }));
 
