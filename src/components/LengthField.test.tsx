@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { Button } from './Button';
 import { HapticsProvider } from './HapticsProvider';
 import { LengthField } from './LengthField';
+import { ToastProvider } from './ToastProvider';
 
 const RANGE_MESSAGE = 'Enter a length from 400 to 3000 mm.';
 
@@ -34,7 +35,7 @@ function renderLengthField({
       </HapticsProvider>
     );
   }
-  render(<ControlledField />);
+  render(<ControlledField />, { wrapper: ToastProvider });
   return {
     haptics,
     getValues: () => changes.map(change => change.valueMm),

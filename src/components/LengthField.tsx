@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { formatLengthRange, replaceInchFraction } from '../domain/length';
 import { useFieldFocus } from './FieldScrollView';
+import { useIsLargeText } from './fontScale';
 import { FractionKeys } from './FractionKeys';
 import { InlineMessage } from './InlineMessage';
 import { StepperInput } from './StepperInput';
@@ -12,7 +13,6 @@ import { useLengthEditor, type LengthEditorOptions } from './useLengthEditor';
 type LengthFieldLayout = 'row' | 'stacked';
 
 interface LengthFieldProps extends LengthEditorOptions {
-  label: string;
   layout?: LengthFieldLayout;
   /** Under the label in the `row` layout, where it defaults to the range. */
   hint?: string;
@@ -56,13 +56,14 @@ export const LengthField = memo(function SteppedLengthField({
   ...editorOptions
 }: LengthFieldProps) {
   const { valueMm, minMm, maxMm, unit } = editorOptions;
-  const editor = useLengthEditor(editorOptions);
+  const editor = useLengthEditor({ label, ...editorOptions });
   const { fieldRef, isFocused, setFocused } = useFieldFocus();
+  const isRow = !useIsLargeText() && layout === 'row';
   const rangeText = formatLengthRange(minMm, maxMm, unit);
   const visibleMessage = editor.correctionMessage ?? message;
   return (
     <View ref={fieldRef} collapsable={false} style={[styles.field, style]}>
-      <View style={styles[layout]}>
+      <View style={isRow ? styles.row : styles.stacked}>
         <FieldLabel label={label} hint={hint ?? rangeText} layout={layout} />
         <StepperInput
           label={label}
@@ -81,7 +82,7 @@ export const LengthField = memo(function SteppedLengthField({
             setFocused(false);
             editor.commitText();
           }}
-          style={layout === 'row' && styles.rowInput}
+          style={isRow && styles.rowInput}
         />
       </View>
       {isFocused && unit === 'in' && (
@@ -98,6 +99,6 @@ const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stacked: { gap: spacing.xs },
-  rowLabel: { flex: 1 },
+  rowLabel: { flexGrow: 1, flexShrink: 1 },
   rowInput: { width: 196 },
 });

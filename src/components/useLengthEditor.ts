@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import {
+  formatLength,
   formatLengthNumber,
   readLengthInput,
   stepLength,
@@ -7,9 +8,13 @@ import {
 } from '../domain/length';
 import { useHaptics } from './HapticsProvider';
 import type { StepHandler } from './StepButton';
+import { useToast } from './ToastProvider';
 import { useStableCallback } from './useStableCallback';
 
+const MIN_READING_TIME_MS = 1500;
+
 export interface LengthEditorOptions extends LengthLimits {
+  label: string;
   valueMm: number;
   stepMm: number;
   /** All changes of one hold or one typing run share an `editId`, so they undo as one step. */
@@ -40,12 +45,15 @@ function createEditId(): string {
 }
 
 export function useLengthEditor({
+  label,
   valueMm,
   stepMm,
   onChange,
   ...limits
 }: LengthEditorOptions): LengthEditor {
   const haptics = useHaptics();
+  const { showToast } = useToast();
+  const lastCorrection = useRef<{ summary: string; timeMs: number }>(null);
   const [typingRun, setTypingRun] = useState<TypingRun | null>(null);
   const [correction, setCorrection] = useState<{ message: string; valueMm: number } | null>(null);
   const [hold] = useState({ editId: '' });
@@ -81,6 +89,10 @@ export function useLengthEditor({
     if (reading.status !== 'valid') {
       const correctedMm = reading.status === 'clamped' ? reading.valueMm : typingRun.initialMm;
       setCorrection({ message: reading.message, valueMm: correctedMm });
+      lastCorrection.current = {
+        summary: `${label} is now ${formatLength(correctedMm, limits.unit)}. ${reading.message}`,
+        timeMs: Date.now(),
+      };
       haptics.triggerLightImpact();
       applyValue(correctedMm, typingRun.editId);
     }
@@ -111,8 +123,17 @@ export function useLengthEditor({
   });
   useEffect(() => discardStaleState(valueMm), [discardStaleState, valueMm]);
 
-  // Unmounting fires no blur, and would leave 999 applied where 9999 was typed.
-  useEffect(() => commitText, [commitText]);
+  // Unmounting fires no blur, and would leave 999 applied where 9999 was typed. It also removes the
+  // inline message, so a toast repeats one that the user had no time to read.
+  const commitOnUnmount = useStableCallback(() => {
+    commitText();
+    const { current } = lastCorrection;
+    if (current && Date.now() - current.timeMs < MIN_READING_TIME_MS) {
+      showToast(current.summary);
+    }
+  });
+  // A layout effect's cleanup runs before the passive one in which the screen closes its session.
+  useLayoutEffect(() => commitOnUnmount, [commitOnUnmount]);
 
   return {
     text: typingRun?.text ?? formatLengthNumber(valueMm, limits.unit),
