@@ -2,6 +2,7 @@ import type Big from 'big.js';
 import type { CollectionRecords } from '../collection';
 import { formatLength, formatSize, type DisplayUnit } from '../length';
 import { findProjectRecords, MOUNT_LABELS, type Project } from '../project';
+import { formatDecimal } from '../settings/decimalText';
 import type { ChargeKind } from './charges';
 
 export const CHARGE_LABELS: Record<ChargeKind, string> = {
@@ -17,8 +18,7 @@ export function formatQuantity(kind: ChargeKind, quantity: Big): string {
   if (kind === 'sink' || kind === 'cutout') {
     return quantity.toFixed();
   }
-  const digits = quantity.round(2).eq(quantity) ? quantity.toFixed(2) : quantity.toFixed();
-  return `${digits} ${kind === 'shade' ? 'm²' : 'm'}`;
+  return `${formatDecimal(quantity, 2)} ${kind === 'shade' ? 'm²' : 'm'}`;
 }
 
 /** Names what a line is for, without any price. */
