@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ContentColumn } from './ContentColumn';
+import { PinnedTextLimit } from './fontScale';
 import { createThemedStyles, spacing } from './theme';
 
 /** The bar at the bottom of a screen that holds its main action, above the home bar. */
@@ -10,7 +11,9 @@ export function ActionBar({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <ContentColumn style={styles.content}>{children}</ContentColumn>
+      <ContentColumn style={styles.content}>
+        <PinnedTextLimit>{children}</PinnedTextLimit>
+      </ContentColumn>
     </View>
   );
 }

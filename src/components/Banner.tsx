@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsLargeText } from './fontScale';
 import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
 import { APPEARANCE_BY_SEVERITY, type Severity } from './severity';
@@ -29,13 +30,18 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const appearance = APPEARANCE_BY_SEVERITY[tone];
   const isAlert = tone === 'warning' || tone === 'danger';
   useAnnouncement(isAlert ? (title ?? message) : null);
   return (
     <View style={[styles.banner, { backgroundColor: colors[appearance.background] }, style]}>
       <View style={styles.body}>
-        <View accessible role={isAlert ? 'alert' : undefined} style={styles.notice}>
+        <View
+          accessible
+          role={isAlert ? 'alert' : undefined}
+          style={[styles.notice, isLargeText && styles.fullWidth]}
+        >
           <Icon icon={icon ?? appearance.icon} tone={appearance.tone} size={18} />
           <View style={styles.texts}>
             {!!title && (
@@ -85,6 +91,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.md,
   },
+  fullWidth: { flexBasis: '100%' },
   texts: { flex: 1 },
   action: {
     minHeight: sizes.touchTarget,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from './Button';
+import { useIsLargeText } from './fontScale';
 import type { IconComponent } from './Icon';
 import { Illustration, type IllustrationName } from './illustrations/Illustration';
 import { Text } from './Text';
@@ -20,11 +21,12 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactElement {
-  // Above the keyboard, the illustration would push the message out of view.
+  // Above the keyboard, or with large text, the illustration would push the message out of view.
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
-      {!isKeyboardVisible && <Illustration name={illustration} />}
+      {!isKeyboardVisible && !isLargeText && <Illustration name={illustration} />}
       <Text role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </Text>

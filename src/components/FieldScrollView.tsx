@@ -28,11 +28,12 @@ export function FieldScrollView({
 }: FieldScrollViewProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const focusedField = useRef<FieldRef>(null);
+  // Outlasts the focus until the next scroll, because leaving a field can add a message to it.
+  const activeField = useRef<{ fieldRef: FieldRef; isFocused: boolean }>(null);
   const viewport = useRef({ top: 0, height: 0 }).current;
 
-  function revealFocusedField(): void {
-    const fieldView = focusedField.current?.current;
+  function revealActiveField(): void {
+    const fieldView = activeField.current?.fieldRef.current;
     if (!fieldView || !contentRef.current) {
       return;
     }
@@ -47,10 +48,10 @@ export function FieldScrollView({
 
   const trackFocus = useStableCallback((fieldRef: FieldRef, isFocused: boolean) => {
     if (isFocused) {
-      focusedField.current = fieldRef;
-      revealFocusedField();
-    } else if (focusedField.current === fieldRef) {
-      focusedField.current = null;
+      activeField.current = { fieldRef, isFocused };
+      revealActiveField();
+    } else if (activeField.current?.fieldRef === fieldRef) {
+      activeField.current = { fieldRef, isFocused };
     }
   });
 
@@ -63,12 +64,15 @@ export function FieldScrollView({
       scrollEventThrottle={16}
       onScroll={event => {
         viewport.top = event.nativeEvent.contentOffset.y;
+        if (!activeField.current?.isFocused) {
+          activeField.current = null;
+        }
       }}
       onLayout={event => {
         viewport.height = event.nativeEvent.layout.height;
-        revealFocusedField();
+        revealActiveField();
       }}
-      onContentSizeChange={revealFocusedField}
+      onContentSizeChange={revealActiveField}
     >
       <View ref={contentRef} collapsable={false} style={contentContainerStyle}>
         <FieldFocusContext value={trackFocus}>{children}</FieldFocusContext>

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from './fontScale';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles, sizes, spacing, type Tone } from './theme';
@@ -40,12 +41,13 @@ export function ListRow({
   disabled,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {icon && <Icon icon={icon} tone={iconTone} />}
       {leading}
-      <View style={styles.titleAndValue}>
-        <View style={styles.titles}>
+      <View style={isLargeText ? styles.stack : styles.titleAndValue}>
+        <View style={!isLargeText && styles.titles}>
           <Text tone={titleTone}>{title}</Text>
           {!!subtitle && (
             <Text variant="caption" tone={subtitleTone}>
@@ -54,7 +56,7 @@ export function ListRow({
           )}
         </View>
         {!!value && (
-          <Text variant="bodyMedium" tone={valueTone} align="right" style={styles.value}>
+          <Text variant="bodyMedium" tone={valueTone} style={!isLargeText && styles.value}>
             {value}
           </Text>
         )}
@@ -97,7 +99,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   pressedContent: { backgroundColor: colors.surfaceMuted },
   titleAndValue: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stack: { flex: 1 },
   titles: { flex: 1 },
-  value: { maxWidth: '66%' },
+  value: { maxWidth: '66%', textAlign: 'right' },
   trailing: { paddingRight: spacing.lg },
 }));

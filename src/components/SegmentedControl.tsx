@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from './fontScale';
 import { Text } from './Text';
 import { createThemedStyles, radii, shadows, sizes, spacing } from './theme';
 import { Touchable } from './Touchable';
@@ -19,6 +20,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasEqualHalves = !useIsLargeText() && options.length === 2;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -31,7 +33,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             disabled={option.disabled}
             onPress={() => !isSelected && onChange(option.value)}
-            style={[styles.target, options.length === 2 && styles.halfTarget]}
+            style={[styles.target, hasEqualHalves && styles.halfTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text

@@ -12,6 +12,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { FieldScrollView } from './FieldScrollView';
+import { PinnedTextLimit } from './fontScale';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 import { Text } from './Text';
@@ -96,14 +97,16 @@ export function SheetPanel({
               <View style={styles.grabber} />
               <View style={styles.header}>
                 <View style={styles.titles}>
-                  <Text role="heading" variant="title" numberOfLines={2}>
-                    {title}
-                  </Text>
-                  {!!subtitle && (
-                    <Text variant="caption" tone="secondary">
-                      {subtitle}
+                  <PinnedTextLimit>
+                    <Text role="heading" variant="title" numberOfLines={2}>
+                      {title}
                     </Text>
-                  )}
+                    {!!subtitle && (
+                      <Text variant="caption" tone="secondary">
+                        {subtitle}
+                      </Text>
+                    )}
+                  </PinnedTextLimit>
                 </View>
                 <IconButton icon={X} label="Close" tone="secondary" onPress={onClose} />
               </View>
@@ -116,7 +119,11 @@ export function SheetPanel({
           ) : (
             <View style={styles.fullHeight}>{children}</View>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View style={styles.footer}>
+              <PinnedTextLimit>{footer}</PinnedTextLimit>
+            </View>
+          )}
         </Animated.View>
       </Animated.View>
     </KeyboardAvoidingArea>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar } from './ActionBar';
 import { ContentColumn } from './ContentColumn';
+import { PinnedTextLimit } from './fontScale';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
@@ -56,7 +57,7 @@ export function StackScreen({
       </View>
       {header && (
         <ContentColumn wide={bodyProps.wide} style={styles.header}>
-          {header}
+          <PinnedTextLimit>{header}</PinnedTextLimit>
         </ContentColumn>
       )}
       <ScreenBody {...bodyProps} bottomInset={footer ? 0 : insets.bottom} />

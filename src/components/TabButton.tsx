@@ -37,7 +37,7 @@ export function TabButton({
     >
       <Icon icon={icon} size={iconSize} tone={tone} />
       {/* A row of tabs cannot grow with the text, so iOS shows the label enlarged on a long press. */}
-      <Text variant="tabLabel" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+      <Text variant="tabLabel" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {label}
       </Text>
       {hasIndicator && selected && <View style={styles.indicator} />}

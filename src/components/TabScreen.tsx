@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ContentColumn } from './ContentColumn';
+import { PinnedTextLimit } from './fontScale';
 import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 import { Text } from './Text';
@@ -31,9 +32,9 @@ export function TabScreen({ title, action, header, ...bodyProps }: TabScreenProp
           <Text role="heading" variant="largeTitle" style={styles.title}>
             {title}
           </Text>
-          {action}
+          <PinnedTextLimit>{action}</PinnedTextLimit>
         </View>
-        {header}
+        <PinnedTextLimit>{header}</PinnedTextLimit>
       </ContentColumn>
       <ScreenBody {...bodyProps} />
     </KeyboardAvoidingArea>

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { preventBreaksInLengths } from '../domain/length';
+import { useMaxFontScale } from './fontScale';
 import { typography, useToneColor, type Tone } from './theme';
 
 type TextVariant = keyof typeof typography;
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
   align?: 'left' | 'center' | 'right';
@@ -26,15 +28,19 @@ export function Text({
   align,
   tabular = false,
   style,
+  children,
   ...textProps
 }: TextProps): ReactElement {
   const color = useToneColor(tone);
+  const maxFontScale = useMaxFontScale();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE[variant] ?? 2}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE[variant] ?? Infinity, maxFontScale)}
       style={[styles[variant], { color, textAlign: align }, tabular && styles.tabular, style]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' ? preventBreaksInLengths(children) : children}
+    </NativeText>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Amount } from './Amount';
 import { Text } from './Text';
 import { createThemedStyles, spacing } from './theme';
 
@@ -9,9 +10,9 @@ export function TotalRow({ totalText }: { totalText: string }): ReactElement {
   return (
     <View accessible aria-label={`Total, ${totalText}`} style={styles.row}>
       <Text variant="bodyStrong">Total</Text>
-      <Text variant="total" align="right" maxFontSizeMultiplier={1.4} style={styles.value}>
+      <Amount variant="total" fittingLength={20} align="right" style={styles.value}>
         {totalText}
-      </Text>
+      </Amount>
     </View>
   );
 }
@@ -26,5 +27,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.md,
     backgroundColor: colors.accentMuted,
   },
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { flexGrow: 1, maxWidth: '100%' },
 }));

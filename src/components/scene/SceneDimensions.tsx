@@ -4,6 +4,7 @@ import { formatLength, formatLengthValue, type DisplayUnit } from '../../domain/
 import type { Project } from '../../domain/project';
 import { clampToRange } from '../../domain/range';
 import {
+  BUTTON_ROW_HEIGHT,
   getLengthDimension,
   isViewportShort,
   listSinkOffsetDimensions,
@@ -14,7 +15,8 @@ import {
 import { DimensionLine } from './DimensionLine';
 
 /** The least distance from a label's centre to a side of the scene. */
-const LABEL_MARGIN = 36;
+const LABEL_MARGIN = 44;
+const LABEL_HEIGHT = 24;
 
 interface SceneDimensionsProps {
   project: Project;
@@ -34,7 +36,10 @@ export function SceneDimensions({
   viewport,
 }: SceneDimensionsProps): ReactNode {
   if (focus === 'size') {
-    const dimension = getLengthDimension(project, !isViewportShort(viewport));
+    const labelBottom =
+      getLengthDimension(project, true).y * camera.scale + camera.y + LABEL_HEIGHT;
+    const clearsButtons = labelBottom <= viewport.height - viewport.bottomInset - BUTTON_ROW_HEIGHT;
+    const dimension = getLengthDimension(project, clearsButtons && !isViewportShort(viewport));
     return (
       <DimensionLine
         dimension={dimension}

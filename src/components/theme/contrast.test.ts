@@ -1,3 +1,4 @@
+import { calculateLuminance } from '../../domain/color';
 import { darkColors, lightColors } from './tokens';
 
 const SURFACES = ['background', 'surface', 'surfaceMuted', 'accentMuted'] as const;
@@ -11,13 +12,6 @@ const TEXT_PAIRS = [
   ['warning', 'warningMuted'],
   ['danger', 'dangerMuted'],
 ] as const;
-
-function calculateLuminance(colorHex: string) {
-  const [red, green, blue] = [1, 3, 5]
-    .map(index => parseInt(colorHex.slice(index, index + 2), 16) / 255)
-    .map(channel => (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4));
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
 
 function calculateContrast(...colorHexes: [string, string]) {
   const luminances = colorHexes.map(calculateLuminance);

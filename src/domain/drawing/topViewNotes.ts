@@ -57,7 +57,7 @@ function createDrainNote(
   });
   return {
     pictures: pictures.length > 0 ? pictures : null,
-    caption: `${MOUNT_LABELS.vessel}: cut only the ${diameter} drain hole, not the bowl's outline`,
+    caption: `${MOUNT_LABELS.vessel}: cut only the ${diameter} drain hole, not the bowl’s outline`,
   };
 }
 

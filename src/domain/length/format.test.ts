@@ -1,4 +1,10 @@
-import { formatLength, formatLengthRange, formatLengthValue, formatSize } from '.';
+import {
+  formatLength,
+  formatLengthRange,
+  formatLengthValue,
+  formatSize,
+  preventBreaksInLengths,
+} from '.';
 
 test.each([
   [1200, 'mm', '1200 mm'],
@@ -29,4 +35,13 @@ test.each([
 
 test('names the unit once in a millimetre range', () => {
   expect(formatLengthRange(400, 3000, 'mm')).toBe('400–3000 mm');
+});
+
+test.each([
+  ['At least 23 5/8" × 14 9/16".', 'At least 23\u00a05/8" × 14\u00a09/16".'],
+  ['Space them 762 mm apart', 'Space them 762\u00a0mm apart'],
+  ['2.20 m of edge', '2.20\u00a0m of edge'],
+  ['12 minutes', '12 minutes'],
+])('prevents line breaks only inside the lengths of "%s"', (text, expectedText) => {
+  expect(preventBreaksInLengths(text)).toBe(expectedText);
 });

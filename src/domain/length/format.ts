@@ -49,3 +49,8 @@ export function formatSize(lengthsMm: readonly number[], unit: DisplayUnit): str
 export function formatLengthRange(minMm: number, maxMm: number, unit: DisplayUnit): string {
   return formatLengths([minMm, maxMm], unit, '–');
 }
+
+/** Stops a line from breaking between a number and its fraction or unit, anywhere in `text`. */
+export function preventBreaksInLengths(text: string): string {
+  return text.replace(/(\d) (?=\d+\/\d|mm?\b)/g, '$1\u00a0');
+}

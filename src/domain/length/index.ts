@@ -4,6 +4,7 @@ export {
   formatLengthRange,
   formatLengthValue,
   formatSize,
+  preventBreaksInLengths,
 } from './format';
 export {
   createLengthFieldSchema,

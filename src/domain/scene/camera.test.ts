@@ -3,7 +3,7 @@ import { createProjectArbitrary } from '../../../dev/fixtures/arbitraries';
 import { createTestCollection } from '../../../dev/fixtures/collection';
 import { createTestProject } from '../../../dev/fixtures/project';
 import { getBottom, getRight } from './boxes';
-import { getFocusCamera, mapBoxToViewport, type SceneFocus } from './camera';
+import { BUTTON_ROW_HEIGHT, getFocusCamera, mapBoxToViewport, type SceneFocus } from './camera';
 import { getTopBox } from './top';
 
 const VIEWPORT = { width: 390, height: 420, topInset: 99, bottomInset: 24 };
@@ -35,6 +35,18 @@ describe('getFocusCamera', () => {
       }),
       { seed: 3, numRuns: 300 },
     );
+  });
+
+  it('leaves room for the offsets between the top and the buttons of a small phone', () => {
+    const viewport = { width: 360, height: 297, topInset: 76, bottomInset: 24 };
+    const labelHeight = 28;
+    const project = createTestProject();
+
+    const camera = getFocusCamera(project, 'sink', viewport);
+
+    const top = mapBoxToViewport(getTopBox(project.lengthMm, project), camera);
+    const buttonsTop = viewport.height - viewport.bottomInset - BUTTON_ROW_HEIGHT;
+    expect(getBottom(top) + labelHeight).toBeLessThanOrEqual(buttonsTop);
   });
 
   it('has at most 7 positions over all lengths in the size focus', () => {

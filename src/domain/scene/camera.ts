@@ -30,6 +30,8 @@ const DEPTH_STEP_MM = 100;
 const MIN_ROOM_VIEW_HEIGHT = 150;
 /** Only the corners of the top inset hold buttons, so a mirror may rise into this much of it. */
 const USABLE_INSET_FRACTION = 0.5;
+/** The height of the buttons that float over the bottom of the scene. */
+export const BUTTON_ROW_HEIGHT = 52;
 
 function getFramedLength(lengthMm: number): number {
   return FRAMED_LENGTHS_MM.find(framedMm => framedMm >= lengthMm) ?? lengthMm;
@@ -154,9 +156,12 @@ export function getFocusCamera(project: Project, focus: SceneFocus, viewport: Vi
     isViewportShort(viewport) && focus === 'size'
       ? getTopRegion(project, getFramedLength(project.lengthMm))
       : getFocusRegion(project, focus);
+  // The offsets are labelled at the top's ends, where the buttons would cover them.
+  const buttonInset = focus === 'sink' && !isViewportShort(viewport) ? BUTTON_ROW_HEIGHT : 0;
   return fitCamera(region, {
     ...viewport,
     topInset: viewport.topInset * (1 - USABLE_INSET_FRACTION),
+    bottomInset: viewport.bottomInset + buttonInset,
   });
 }
 

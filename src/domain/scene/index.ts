@@ -1,6 +1,12 @@
 export * from './boxes';
 export { buildSceneLayers } from './buildSceneLayers';
-export { getCameraView, getFocusCamera, isViewportShort, mapBoxToViewport } from './camera';
+export {
+  BUTTON_ROW_HEIGHT,
+  getCameraView,
+  getFocusCamera,
+  isViewportShort,
+  mapBoxToViewport,
+} from './camera';
 export type { Camera, SceneFocus, Viewport } from './camera';
 export * from './dimensions';
 export * from './interaction';

@@ -1,3 +1,4 @@
+import { parseColorChannels } from '../color';
 import { createSvgNode, type SvgAttributes, type SvgNode, type SvgTag } from '../svg';
 
 /** `flat` is for a thumbnail that would otherwise exceed its element limit. */
@@ -36,8 +37,7 @@ function createStopNode([offset, stopColor, stopOpacity]: GradientStop): SvgNode
 
 function getMiddleColor(stops: readonly GradientStop[]): string {
   const [, color, opacity = 1] = stops[Math.floor(stops.length / 2)]!;
-  const channels = [1, 3, 5].map(index => parseInt(color.slice(index, index + 2), 16));
-  return `rgba(${channels.join(',')},${opacity})`;
+  return `rgba(${parseColorChannels(color).join(',')},${opacity})`;
 }
 
 /** Returns the nodes that `paint` draws, after the definitions that it made. */

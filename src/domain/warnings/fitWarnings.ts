@@ -112,7 +112,7 @@ const checkCabinet: FitCheck = (project, sinks, formatMm) => {
   return {
     kind: 'cabinet',
     title: 'Sink is not inside the cabinet',
-    detail: `The rim reaches ${formatMm(overhangMm)} past the cabinet's side.`,
+    detail: `The rim reaches ${formatMm(overhangMm)} past the cabinet’s side.`,
   };
 };
 

@@ -2,6 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { useIsLargeText } from '../../components/fontScale';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
 import { formatDate } from '../../domain/dates';
@@ -18,8 +19,9 @@ export function CollectionStatus(): ReactElement {
   const dispatch = useAppDispatch();
   const { version, publishedAt } = useAppSelector(selectInstalledCollection);
   const isUpdating = useAppSelector(state => selectCollectionUpdate(state).status === 'running');
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.status}>
+    <View style={!isLargeText && styles.status}>
       <View style={styles.versionRow}>
         <Text variant="caption" tone="secondary">
           Version {version} · {formatDate(publishedAt)}
@@ -39,7 +41,7 @@ export function CollectionStatus(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The button's touch target already sets the row apart from the title.
+  // The button's touch target already sets the row apart from the title, unless large text wraps it.
   status: { marginTop: -spacing.screen },
   versionRow: {
     flexDirection: 'row',

@@ -61,7 +61,7 @@ export function ShadeDetailSheet({ shade, onClose }: ShadeDetailSheetProps): Rea
         </View>
         <View>
           {showsOwnPrice && <Badge label="Your price" tone="info" />}
-          {isSample && !showsOwnPrice && <Badge label="Sample price" />}
+          {isSample && !showsOwnPrice && <Badge label="Sample price" tone="warning" />}
         </View>
       </View>
     </Sheet>

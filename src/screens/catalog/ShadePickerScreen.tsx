@@ -32,7 +32,7 @@ function CurrentShade({ shade, totalText }: { shade: Shade; totalText: string })
           {shade.name}
         </Text>
       </View>
-      <View>
+      <View style={styles.total}>
         <Text variant="caption" tone="secondary" align="right">
           Project total
         </Text>
@@ -84,9 +84,11 @@ export function ShadePickerScreen({ route }: StaticScreenProps<{ projectId: stri
 const styles = StyleSheet.create({
   currentShade: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingBottom: spacing.xs,
   },
-  currentName: { flex: 1 },
+  currentName: { flexGrow: 1, flexBasis: 110 },
+  total: { flexGrow: 1 },
 });

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Amount } from '../../components/Amount';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
@@ -11,9 +12,6 @@ import { spacing } from '../../components/theme';
 import type { CollectionRecords, Shade } from '../../domain/collection';
 import type { Project } from '../../domain/project';
 import type { CardLayout } from './cardLayout';
-
-/** A longer total does not fit a phone's card at the usual size. */
-const MAX_DISPLAY_TOTAL_LENGTH = 12;
 
 interface ComparisonCardProps {
   project: Project;
@@ -74,14 +72,9 @@ export function ComparisonCard({
             </Text>
           </View>
           <View>
-            <Text
-              variant="title"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={totalText.length > MAX_DISPLAY_TOTAL_LENGTH ? styles.longTotal : styles.total}
-            >
+            <Amount variant="title" fittingLength={10}>
               {totalText}
-            </Text>
+            </Amount>
             {!!comparisonText && (
               <Text variant="captionMedium" tone={isCurrent ? 'secondary' : 'accent'}>
                 {comparisonText}
@@ -116,8 +109,6 @@ export function ComparisonCard({
 const styles = StyleSheet.create({
   body: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
   details: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xs },
-  total: { fontSize: 19, lineHeight: 24 },
-  longTotal: { fontSize: 13, lineHeight: 24 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   applyButton: { flex: 1 },
 });

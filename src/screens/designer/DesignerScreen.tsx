@@ -19,6 +19,7 @@ import { SinkTab } from './sink/SinkTab';
 import { SizeTab } from './size/SizeTab';
 import { UpstandTab } from './upstand/UpstandTab';
 import type { DesignProps } from './useDesign';
+import { WallStatusBar } from './WallStatusBar';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 720;
 
@@ -89,6 +90,12 @@ export function DesignerScreen({ route }: StaticScreenProps<DesignProps>): React
         <EditMessage projectId={projectId} />
         <DesignerFooter projectId={projectId} />
       </View>
+      {isSideBySide ? (
+        // No one icon colour would suit both the wall and the panel.
+        <View style={[styles.statusBarBackground, { height: insets.top }]} />
+      ) : (
+        <WallStatusBar projectId={projectId} />
+      )}
     </KeyboardAvoidingArea>
   );
 }
@@ -105,6 +112,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginTop: -radii.sheet,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  statusBarBackground: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
     backgroundColor: colors.surface,
   },
   sidePanel: { width: 380, backgroundColor: colors.surface },

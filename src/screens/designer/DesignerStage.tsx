@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
 import { sizes, spacing } from '../../components/theme';
@@ -19,25 +19,36 @@ export function DesignerStage({ bottomInset, ...sceneProps }: DesignerStageProps
   const { projectId } = sceneProps;
   const navigation = useNavigation();
   const headerTop = useSafeAreaInsets().top + spacing.sm;
+  const [hasRoomForControls, setHasRoomForControls] = useState(true);
+  const minHeight = headerTop + sizes.touchTarget + bottomInset;
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A covered screen can measure 0.
+    setHasRoomForControls(layout.height === 0 || layout.height >= minHeight);
+  }
+
   return (
     <>
       <DesignScene {...sceneProps} topInset={headerTop + sizes.touchTarget} />
-      <View
-        style={[
-          styles.controls,
-          { paddingTop: headerTop, paddingBottom: bottomInset + spacing.sm },
-        ]}
-      >
-        <DesignerHeader projectId={projectId} />
-        <View style={styles.bottomRow}>
-          <IconButton
-            variant="floating"
-            icon={Maximize2}
-            iconSize={18}
-            label="Full screen"
-            onPress={() => navigation.navigate('FullScene', { projectId })}
-          />
-          <WarningsButton projectId={projectId} />
+      <View onLayout={handleLayout} style={styles.overlay}>
+        <View
+          style={[
+            styles.controls,
+            { paddingTop: headerTop, paddingBottom: bottomInset + spacing.sm },
+            !hasRoomForControls && styles.hidden,
+          ]}
+        >
+          <DesignerHeader projectId={projectId} />
+          <View style={styles.bottomRow}>
+            <IconButton
+              variant="floating"
+              icon={Maximize2}
+              iconSize={18}
+              label="Full screen"
+              onPress={() => navigation.navigate('FullScene', { projectId })}
+            />
+            <WarningsButton projectId={projectId} />
+          </View>
         </View>
       </View>
     </>
@@ -45,9 +56,11 @@ export function DesignerStage({ bottomInset, ...sceneProps }: DesignerStageProps
 }
 
 const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  // Above a small phone's keyboard, the panel would cut the controls in half.
+  hidden: { display: 'none' },
   controls: {
-    position: 'absolute',
-    inset: 0,
+    flex: 1,
     justifyContent: 'space-between',
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',

@@ -15,6 +15,7 @@ import { selectEditContext } from '../../store/designer/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { DesignScene } from './DesignScene';
 import { useDesign, type DesignProps } from './useDesign';
+import { WallStatusBar } from './WallStatusBar';
 
 export function FullSceneScreen({ route }: StaticScreenProps<DesignProps>): ReactNode {
   const { projectId } = route.params;
@@ -27,6 +28,7 @@ export function FullSceneScreen({ route }: StaticScreenProps<DesignProps>): Reac
   const size = formatSize([project.lengthMm, project.depthMm], displayUnit);
   return (
     <View style={styles.screen}>
+      <WallStatusBar projectId={projectId} />
       <DesignScene
         projectId={projectId}
         focus="overview"

@@ -2,6 +2,8 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../components/theme';
 
+const PRICE_CHARACTER_WIDTH = 7.5;
+
 interface OptionRowProps<Option> {
   label: string;
   options: readonly Option[];
@@ -26,7 +28,8 @@ export function OptionRow<Option extends { id: string }>({
 }: OptionRowProps<Option>): ReactNode {
   const listRef = useRef<FlatList<Option>>(null);
   const hasRevealedSelection = useRef(false);
-  const width = optionWidth * Math.max(1, useWindowDimensions().fontScale);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = Math.min(optionWidth * Math.max(1, fontScale), windowWidth - 2 * spacing.screen);
 
   function revealSelection(): void {
     const selectedIndex = options.findIndex(option => option.id === selectedId);
@@ -58,6 +61,11 @@ export function OptionRow<Option extends { id: string }>({
       contentContainerStyle={styles.content}
     />
   );
+}
+
+/** Estimates the width that keeps the longest of the options' prices on one line. */
+export function estimatePriceWidth(priceTexts: string[]): number {
+  return Math.max(0, ...priceTexts.map(text => text.length)) * PRICE_CHARACTER_WIDTH;
 }
 
 /** Makes an option as tall as the row. */

@@ -46,7 +46,13 @@ export function QuoteDetailsSheet({ details, ...callbacks }: QuoteDetailsSheetPr
       />
       <FormTextField control={control} name="client.email" label="Email (optional)" kind="email" />
       <FormTextField control={control} name="client.phone" label="Phone (optional)" kind="phone" />
-      <FormTextField control={control} name="client.address" label="Address (optional)" multiline />
+      <FormTextField
+        control={control}
+        name="client.address"
+        label="Address (optional)"
+        kind="name"
+        multiline
+      />
     </FormSheet>
   );
 }

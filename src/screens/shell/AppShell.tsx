@@ -31,7 +31,7 @@ export function AppShell(): ReactNode {
         <EmptyState
           illustration="error"
           title="Vanitone could not open"
-          message="Your projects are safe. Free up some storage on this phone, then try again."
+          message="Your projects are safe. Free up some storage on this device, then try again."
           action={{ label: 'Try again', onPress: () => dispatch(launchApp()) }}
         />
       )}

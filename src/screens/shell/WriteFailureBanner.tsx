@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/Banner';
+import { PinnedTextLimit } from '../../components/fontScale';
 import { createThemedStyles, spacing } from '../../components/theme';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectHasWriteFailure } from '../../store/persistence/slice';
@@ -18,12 +19,14 @@ export function WriteFailureBanner(): ReactNode {
   }
   return (
     <View style={[styles.container, { paddingBottom: insets.bottom }]}>
-      <Banner
-        tone="danger"
-        title="Changes not saved yet"
-        message="Keep Vanitone open and free up some storage."
-        action={{ label: 'Retry', onPress: () => dispatch(flushWrites()) }}
-      />
+      <PinnedTextLimit>
+        <Banner
+          tone="danger"
+          title="Changes not saved yet"
+          message="Keep Vanitone open and free up some storage."
+          action={{ label: 'Retry', onPress: () => dispatch(flushWrites()) }}
+        />
+      </PinnedTextLimit>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Checkbox } from '../../../components/Checkbox';
 import { OptionCard } from '../../../components/OptionCard';
 import { Text } from '../../../components/Text';
+import type { EdgeProfile } from '../../../domain/collection';
 import { getEdgePrice } from '../../../domain/pricing';
 import { END_SIDES, SIDE_LABELS } from '../../../domain/project';
 import { selectCollection } from '../../../store/collection/selectors';
@@ -9,9 +10,12 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectPricing, selectUnitPriceFormatter } from '../../../store/settings/selectors';
 import { ControlGroup } from '../ControlGroup';
 import { listChoices } from '../listChoices';
-import { OptionRow, optionStyles } from '../OptionRow';
+import { estimatePriceWidth, OptionRow, optionStyles } from '../OptionRow';
 import { useDesign, useEditDesign, type DesignProps } from '../useDesign';
 import { EdgeThumbnail } from './EdgeThumbnail';
+
+const MIN_CARD_WIDTH = 112;
+const CARD_PADDING_WIDTH = 22;
 
 export function EdgeTab({ projectId }: DesignProps): ReactNode {
   const { edgeProfileId, edgeSides } = useDesign(projectId);
@@ -19,17 +23,23 @@ export function EdgeTab({ projectId }: DesignProps): ReactNode {
   const pricing = useAppSelector(selectPricing);
   const formatUnitPrice = useAppSelector(selectUnitPriceFormatter);
   const editDesign = useEditDesign(projectId);
+  const choices = listChoices(edges, edgeProfileId);
+  const formatPrice = (edge: EdgeProfile): string =>
+    `${formatUnitPrice(getEdgePrice(edge, pricing).unitPrice)}/m`;
   return (
     <>
       <OptionRow
         label="Edge profile"
-        options={listChoices(edges, edgeProfileId)}
+        options={choices}
         selectedId={edgeProfileId}
-        optionWidth={128}
+        optionWidth={Math.max(
+          MIN_CARD_WIDTH,
+          CARD_PADDING_WIDTH + estimatePriceWidth(choices.map(formatPrice)),
+        )}
         renderOption={edge => (
           <OptionCard
             title={edge.name}
-            subtitle={`${formatUnitPrice(getEdgePrice(edge, pricing).unitPrice)}/m`}
+            subtitle={formatPrice(edge)}
             media={<EdgeThumbnail edgeProfile={edge} />}
             selected={edge.id === edgeProfileId}
             onPress={() => editDesign({ type: 'setEdgeProfile', edgeProfileId: edge.id })}

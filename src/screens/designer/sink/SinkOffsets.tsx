@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
+import { useIsLargeText } from '../../../components/fontScale';
 import { Icon } from '../../../components/Icon';
 import { LengthField } from '../../../components/LengthField';
 import { spacing } from '../../../components/theme';
@@ -20,8 +21,8 @@ export function SinkOffsets({ project, model }: ChosenSinkProps): ReactNode {
   const unit = useAppSelector(selectDisplayUnit);
   const editDesign = useEditDesign(project.id);
   const { min, max } = getSinkOffsetRange(project, model);
-  // Two fields with fractions and their keys are too wide to share a line.
-  const isSideBySide = unit === 'mm';
+  // Two fields with large text, or with fractions and their keys, are too wide to share a line.
+  const isSideBySide = !useIsLargeText() && unit === 'mm';
 
   function renderField(side: EndSide, offsetMm: number): ReactNode {
     return (

@@ -7,11 +7,13 @@ import { Button } from '../../../components/Button';
 import { OptionCard } from '../../../components/OptionCard';
 import { Text } from '../../../components/Text';
 import { findRecord } from '../../../domain/collection';
+import { getSinkPrice } from '../../../domain/pricing';
 import { isSinkPlacementValid } from '../../../domain/project';
 import { selectCollection } from '../../../store/collection/selectors';
 import { useAppSelector } from '../../../store/hooks';
+import { selectPricing, selectUnitPriceFormatter } from '../../../store/settings/selectors';
 import { listChoices } from '../listChoices';
-import { OptionRow, optionStyles } from '../OptionRow';
+import { estimatePriceWidth, OptionRow, optionStyles } from '../OptionRow';
 import { useDesign, useEditDesign, type DesignProps } from '../useDesign';
 import { MoreSinkOptions } from './MoreSinkOptions';
 import { MountControl } from './MountControl';
@@ -19,20 +21,29 @@ import { SinkCard } from './SinkCard';
 import { SinkMisfitBanner } from './SinkMisfitBanner';
 import { SinkOffsets } from './SinkOffsets';
 
+const MIN_CARD_WIDTH = 176;
+const THUMBNAIL_AREA_WIDTH = 88;
+
 export function SinkTab({ projectId }: DesignProps): ReactNode {
   const navigation = useNavigation();
   const project = useDesign(projectId);
   const { sinks } = useAppSelector(selectCollection);
+  const pricing = useAppSelector(selectPricing);
+  const formatUnitPrice = useAppSelector(selectUnitPriceFormatter);
   const editDesign = useEditDesign(projectId);
   const model = findRecord(sinks, project.sinkId);
   const choices = listChoices(sinks, project.sinkId);
+  const priceTexts = choices.map(choice => formatUnitPrice(getSinkPrice(choice, pricing)));
   return (
     <>
       <OptionRow
         label="Sink model"
         options={choices}
         selectedId={project.sinkId}
-        optionWidth={176}
+        optionWidth={Math.max(
+          MIN_CARD_WIDTH,
+          THUMBNAIL_AREA_WIDTH + estimatePriceWidth(priceTexts),
+        )}
         header={
           <OptionCard
             title="No sink"

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Amount } from '../../../components/Amount';
 import { InlineMessage } from '../../../components/InlineMessage';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../components/theme';
@@ -27,9 +28,9 @@ export function QuoteFooter({ pricedQuote }: { pricedQuote: PricedQuote }): Reac
               </Text>
             )}
           </View>
-          <Text variant="title" align="right" maxFontSizeMultiplier={1.3} style={styles.total}>
+          <Amount variant="title" fittingLength={24} align="right" style={styles.total}>
             {formatMoney(totals.total, currency)}
-          </Text>
+          </Amount>
         </View>
       ) : (
         <InlineMessage tone={lines.length === 0 ? 'neutral' : 'danger'} message={blockingMessage} />
@@ -41,5 +42,5 @@ export function QuoteFooter({ pricedQuote }: { pricedQuote: PricedQuote }): Reac
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
-  total: { flexGrow: 1, flexShrink: 1 },
+  total: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -72,7 +72,13 @@ export const QuoteCard = memo(function QuoteCardView({
         </View>
         <View style={styles.status}>
           <Badge {...badge} style={styles.badge} />
-          <Text variant="headline" tabular align="right" style={styles.total}>
+          <Text
+            variant="headline"
+            tabular
+            align="right"
+            maxFontSizeMultiplier={1.4}
+            style={styles.total}
+          >
             {totalText}
           </Text>
         </View>
@@ -95,6 +101,6 @@ const styles = StyleSheet.create({
   titles: { flex: 1, paddingRight: sizes.touchTarget - spacing.xl },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   badge: { alignSelf: 'center' },
-  total: { flexGrow: 1 },
+  total: { flexGrow: 1, maxWidth: '100%' },
   menuButton: { position: 'absolute', top: spacing.xs, right: 0 },
 });
