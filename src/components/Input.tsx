@@ -1,5 +1,6 @@
 import { useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { useMaxFontScale } from './fontScale';
 import { createThemedStyles, fonts, useTheme } from './theme';
 
 export interface InputProps extends TextInputProps {
@@ -12,11 +13,20 @@ export interface InputProps extends TextInputProps {
 export function Input({ value, onChangeText, style, ...inputProps }: InputProps): ReactElement {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const maxFontScale = useMaxFontScale();
 
   // In an overlay, `value` arrives one commit after the keystroke. Rendering the stale value in
   // between would make the native input revert its text and lose the caret position.
   const [pendingText, setPendingText] = useState<string | null>(null);
-  useLayoutEffect(() => setPendingText(null), [pendingText]);
+  // Elsewhere it arrives with the keystroke, and clearing during the render saves a second commit.
+  if (pendingText === value) {
+    setPendingText(null);
+  }
+  useLayoutEffect(() => {
+    if (pendingText !== null) {
+      setPendingText(null);
+    }
+  }, [pendingText]);
 
   return (
     <TextInput
@@ -31,7 +41,7 @@ export function Input({ value, onChangeText, style, ...inputProps }: InputProps)
       selectionHandleColor={colors.accent}
       cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale}
       style={[styles.input, style]}
       {...inputProps}
     />

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement, type RefObject } from 'react';
 import {
   PixelRatio,
   Pressable,
@@ -7,6 +7,7 @@ import {
   type TextInput,
   type ViewStyle,
 } from 'react-native';
+import { createSlot } from './createSlot';
 import { FieldFrame } from './FieldFrame';
 import { Input, type InputProps } from './Input';
 import { StepButton, type StepHandler } from './StepButton';
@@ -21,7 +22,7 @@ const WIDE_CHARACTER_WIDTH_EM = 0.66;
 const NARROW_CHARACTER_WIDTH_EM = 0.4;
 const CARET_WIDTH = 4;
 
-interface StepperInputProps extends Pick<
+type NumberInputProps = Pick<
   InputProps,
   | 'value'
   | 'onChangeText'
@@ -30,7 +31,9 @@ interface StepperInputProps extends Pick<
   | 'onSubmitEditing'
   | 'inputMode'
   | 'accessibilityHint'
-> {
+>;
+
+interface StepperFrameProps {
   label: string;
   suffix?: string;
   isFocused: boolean;
@@ -51,8 +54,9 @@ function calculateInputSize(text: string): { width: number; fontSize: number } {
   return { fontSize, width: widthEm * fontSize * fontScale + CARET_WIDTH };
 }
 
-/** A typed number between a minus and a plus button. */
-export function StepperInput({
+const InputSlot = createSlot();
+
+const StepperFrame = memo(function StepperInputFrame({
   label,
   suffix,
   isFocused,
@@ -60,9 +64,8 @@ export function StepperInput({
   canIncrease,
   onStep,
   style,
-  ...inputProps
-}: StepperInputProps): ReactElement {
-  const inputRef = useRef<TextInput>(null);
+  inputRef,
+}: StepperFrameProps & { inputRef: RefObject<TextInput | null> }) {
   return (
     <FieldFrame isFocused={isFocused} style={style}>
       <StepButton direction={-1} fieldLabel={label} disabled={!canDecrease} onStep={onStep} />
@@ -72,16 +75,7 @@ export function StepperInput({
         onPress={() => inputRef.current?.focus()}
         style={styles.value}
       >
-        <Input
-          {...inputProps}
-          ref={inputRef}
-          aria-label={label}
-          returnKeyType="done"
-          selectTextOnFocus
-          maxLength={16}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.input, calculateInputSize(inputProps.value)]}
-        />
+        <InputSlot.Outlet />
         {!!suffix && (
           <Text
             aria-hidden
@@ -96,6 +90,38 @@ export function StepperInput({
       </Pressable>
       <StepButton direction={1} fieldLabel={label} disabled={!canIncrease} onStep={onStep} />
     </FieldFrame>
+  );
+});
+
+/** A typed number between a minus and a plus button. A new number renders only the input. */
+export function StepperInput({
+  label,
+  suffix,
+  isFocused,
+  canDecrease,
+  canIncrease,
+  onStep,
+  style,
+  ...inputProps
+}: StepperFrameProps & NumberInputProps): ReactElement {
+  const frameProps = { label, suffix, isFocused, canDecrease, canIncrease, onStep, style };
+  const inputRef = useRef<TextInput>(null);
+  const input = (
+    <Input
+      {...inputProps}
+      ref={inputRef}
+      aria-label={label}
+      returnKeyType="done"
+      selectTextOnFocus
+      maxLength={16}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.input, calculateInputSize(inputProps.value)]}
+    />
+  );
+  return (
+    <InputSlot.Provider value={input}>
+      <StepperFrame {...frameProps} inputRef={inputRef} />
+    </InputSlot.Provider>
   );
 }
 

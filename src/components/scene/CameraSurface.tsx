@@ -8,7 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import type { Camera } from '../../domain/scene';
-import { createSlot } from './createSlot';
+import { createSlot } from '../createSlot';
 import { sceneStyles } from './sceneStyles';
 
 /** iOS starts its swipe-back within this distance of the screen's left edge. */

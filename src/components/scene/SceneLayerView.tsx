@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import { paintParts, type SceneLayer, type ScenePart } from '../../domain/scene';
 import { SvgTree } from '../SvgTree';
-import { createSlot } from './createSlot';
+import { createSlot } from '../createSlot';
 import { LayerCanvas } from './LayerCanvas';
 import { LayerMover, type DragPositions } from './LayerMover';
 import { useDefinitionPrefix } from './useDefinitionPrefix';

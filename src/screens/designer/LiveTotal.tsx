@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Amount } from '../../components/Amount';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
@@ -14,9 +15,22 @@ import { useAppSelector } from '../../store/hooks';
 import { selectPricing } from '../../store/settings/selectors';
 import { useDesign, type DesignProps } from './useDesign';
 
-const MAX_LARGE_TOTAL_LENGTH = 11;
-
 const chevron = <Icon icon={ChevronRight} size={18} />;
+
+const Caption = memo(function TotalCaption({
+  blockingMessage,
+}: {
+  blockingMessage: string | null;
+}) {
+  return (
+    <Text
+      variant={blockingMessage ? 'captionStrong' : 'caption'}
+      tone={blockingMessage ? 'danger' : 'secondary'}
+    >
+      {blockingMessage ?? 'Estimated total'}
+    </Text>
+  );
+});
 
 export function LiveTotal({
   projectId,
@@ -34,21 +48,11 @@ export function LiveTotal({
       onPress={onPress}
       style={styles.target}
     >
-      <Text
-        variant={blockingMessage ? 'captionStrong' : 'caption'}
-        tone={blockingMessage ? 'danger' : 'secondary'}
-        maxFontSizeMultiplier={1.4}
-      >
-        {blockingMessage ?? 'Estimated total'}
-      </Text>
+      <Caption blockingMessage={blockingMessage} />
       <View style={styles.amount}>
-        <Text
-          variant={total.length > MAX_LARGE_TOTAL_LENGTH ? 'title' : 'total'}
-          maxFontSizeMultiplier={1.2}
-          style={styles.total}
-        >
+        <Amount variant="total" fittingLength={11} style={styles.total}>
           {total}
-        </Text>
+        </Amount>
         {chevron}
       </View>
     </Touchable>
