@@ -11,8 +11,9 @@ export function selectProject(state: RootState, projectId: string): Project | un
 export const selectSortedProjects = createSelector(
   [(state: RootState) => state.projects],
   projects =>
-    Object.values(projects).sort(
-      (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
-    ),
+    Object.values(projects)
+      .map(project => ({ project, updatedAtMs: Date.parse(project.updatedAt) }))
+      .sort((first, second) => second.updatedAtMs - first.updatedAtMs)
+      .map(({ project }) => project),
   { memoize: lruMemoize },
 );

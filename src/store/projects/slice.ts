@@ -6,10 +6,11 @@ export const projectsSlice = createSlice({
   initialState: {} as Record<string, Project>,
   reducers: {
     // A record in memory is never older than its stored copy.
-    projectsLoaded: (state, action: PayloadAction<Record<string, Project>>) => ({
-      ...action.payload,
-      ...state,
-    }),
+    projectsLoaded(state, action: PayloadAction<Record<string, Project>>) {
+      for (const [id, project] of Object.entries(action.payload)) {
+        state[id] ??= project;
+      }
+    },
     projectsSaved(state, action: PayloadAction<Project[]>) {
       for (const project of action.payload) {
         state[project.id] = project;
