@@ -39,3 +39,13 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/*
+ * On a phone, a covered screen keeps its layout. The navigator's browser version collapses it, and
+ * a virtualized list whose rows measure 0 then mounts all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  content-visibility: hidden;
+}
