@@ -34,7 +34,7 @@ class FileSink:
         return "250 OK"
 
 
-async def serve(port: int, output_directory: Path) -> None:
+async def run_sink(port: int, output_directory: Path) -> None:
     output_directory.mkdir(parents=True, exist_ok=True)
     sink = FileSink(output_directory)
     server = await asyncio.get_running_loop().create_server(
@@ -49,4 +49,4 @@ if __name__ == "__main__":
     parser.add_argument("output_directory", type=Path)
     arguments = parser.parse_args()
     with contextlib.suppress(KeyboardInterrupt):
-        asyncio.run(serve(arguments.port, arguments.output_directory))
+        asyncio.run(run_sink(arguments.port, arguments.output_directory))

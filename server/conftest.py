@@ -1,5 +1,6 @@
 import pytest
 
+from collection.tests.factories import SourceDirectory
 from local_stack.processes import LOOPBACK
 from local_stack.smtp_server import RecordingSmtpServer
 
@@ -13,6 +14,11 @@ def data_directory(settings, tmp_path):
     options = {**attachments["OPTIONS"], "location": directory / "attachments"}
     settings.STORAGES = {**settings.STORAGES, "attachments": {**attachments, "OPTIONS": options}}
     return directory
+
+
+@pytest.fixture
+def source(tmp_path):
+    return SourceDirectory(tmp_path / "collection")
 
 
 @pytest.fixture

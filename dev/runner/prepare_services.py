@@ -8,7 +8,7 @@ import psycopg
 import redis
 from psycopg import sql
 
-from local_stack.stack import build_database_url
+from local_stack.database import build_database_url
 
 
 def check_redis() -> None:

@@ -1,5 +1,7 @@
 """Run from the repository's root: server/.venv/bin/python -m scripts.samples"""
 
+import sys
+import tomllib
 from concurrent.futures import ProcessPoolExecutor
 from pathlib import Path
 
@@ -11,7 +13,14 @@ COLLECTION_DIRECTORY = ROOT_DIRECTORY / "collection"
 ROOM_DIRECTORY = ROOT_DIRECTORY / "assets" / "room"
 
 
+def check_collection_is_sample() -> None:
+    settings_path = COLLECTION_DIRECTORY / "collection.toml"
+    if not tomllib.loads(settings_path.read_text(encoding="utf-8-sig")).get("is_sample"):
+        sys.exit(f"{settings_path} lacks is_sample = true, so its shades were not overwritten.")
+
+
 def generate_samples() -> None:
+    check_collection_is_sample()
     (COLLECTION_DIRECTORY / "images").mkdir(parents=True, exist_ok=True)
     ROOM_DIRECTORY.mkdir(parents=True, exist_ok=True)
     recipes = read_shade_recipes()

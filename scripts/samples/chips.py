@@ -11,7 +11,7 @@ from PIL import Image, ImageDraw
 from .raster import Field, Pixels, convert_to_image, parse_color
 
 SUPERSAMPLING = 3
-PLACEMENT_ATTEMPTS = 12
+MAX_POSITION_ATTEMPTS = 12
 
 
 @dataclass(frozen=True)
@@ -30,10 +30,10 @@ def create_outline(rng: Generator, radius_px: float) -> Field:
     angles = (np.arange(vertex_count) + rng.uniform(-0.38, 0.38, vertex_count)) / vertex_count
     vertices = np.exp(2j * np.pi * angles) * rng.uniform(0.8, 1.15, vertex_count) * radius_px
     vertices = vertices.real + 1j * vertices.imag * rng.uniform(0.55, 1)
-    following = np.roll(vertices, -1)
+    next_vertices = np.roll(vertices, -1)
     # Two points on each side replace its corners, as tumbling chamfers a real chip.
     fractions = np.array([0.1, 0.9])
-    vertices = (vertices[:, None] + (following - vertices)[:, None] * fractions).ravel()
+    vertices = (vertices[:, None] + (next_vertices - vertices)[:, None] * fractions).ravel()
     vertices = vertices * np.exp(2j * np.pi * rng.random())
     return np.column_stack([vertices.real, vertices.imag])
 
@@ -45,7 +45,7 @@ def reserve_position(rng: Generator, occupied: Field, outline: Field) -> Field |
     stencil = Image.new("1", (2 * extent + 1, 2 * extent + 1))
     ImageDraw.Draw(stencil).polygon((outline * 1.08 + extent).ravel().tolist(), fill=1)
     rows, columns = np.nonzero(np.asarray(stencil))
-    for x, y in rng.integers(0, size_px, (PLACEMENT_ATTEMPTS, 2)):
+    for x, y in rng.integers(0, size_px, (MAX_POSITION_ATTEMPTS, 2)):
         region = ((rows + y - extent) % size_px, (columns + x - extent) % size_px)
         if not occupied[region].any():
             occupied[region] = 1

@@ -30,6 +30,12 @@ STACKED_GRID = TileGrid(16, 4)
 ZELLIGE_GRID = TileGrid(12, 12)
 FLOOR_MARBLE_STYLE = MarbleStyle(2, 5, 30, 3, 0.45, 0.7)
 
+
+def render_floor_planks(rng: Generator) -> Pixels:
+    """Transpose the vertical grain, so that the planks run across the view."""
+    return render_wood(rng, ["#cfac80", "#9d7549"], FLOOR_SHAPE).swapaxes(0, 1)
+
+
 RENDERERS: dict[str, Callable[[Generator], Pixels]] = {
     "wall-sage-tile": lambda rng: render_glazed_tiles(
         rng, ["#b9c6b4", "#94a793", "#dde1d5"], STACKED_GRID, 0.7
@@ -77,9 +83,7 @@ RENDERERS: dict[str, Callable[[Generator], Pixels]] = {
     "floor-travertine": lambda rng: render_strata(
         rng, ["#ddcdb0", "#cdb894", "#b59c74", "#e9dec8"], FLOOR_SHAPE, 3
     ),
-    "floor-oak-plank": lambda rng: render_wood(rng, ["#cfac80", "#9d7549"], FLOOR_SHAPE).swapaxes(
-        0, 1
-    ),
+    "floor-oak-plank": render_floor_planks,
     "floor-terracotta": lambda rng: render_cloud(
         rng, ["#b5704e", "#9c5a3c", "#c98c68"], FLOOR_SIZE_PX
     ),

@@ -5,12 +5,8 @@ from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 from django.db import connection, transaction
 
-from collection.changes import (
-    RecordChanges,
-    append_discontinued_records,
-    compare_records,
-    list_changed_fields,
-)
+from collection.changes import RecordChanges, append_discontinued_records, compare_records
+from collection.conflicts import find_conflicts
 from collection.errors import CollectionError
 from collection.models import CollectionVersion
 from collection.records import (
@@ -21,18 +17,7 @@ from collection.records import (
     RecordsByKind,
     build_record_file,
 )
-from collection.source.directory import SETTINGS_FILE_NAME, Source, read_source
-
-SINK_GEOMETRY_FIELDS = (
-    "mounts",
-    "shape",
-    "widthMm",
-    "depthMm",
-    "heightMm",
-    "cutoutWidthMm",
-    "cutoutDepthMm",
-    "cutoutRadiusMm",
-)
+from collection.source.directory import Source, read_source
 
 
 @dataclass(frozen=True)
@@ -43,9 +28,12 @@ class PublishResult:
     warnings: list[str]
 
 
-def publish_collection(source_directory: Path, *, dry_run: bool = False) -> PublishResult:
+def publish_collection(
+    source_directory: Path, *, dry_run: bool = False, requested_version: int | None = None
+) -> PublishResult:
     """Publish source_directory as the next version, unless it equals the latest one.
 
+    A requested_version is published even if it equals the latest one.
     Raises CollectionError with every error found, in which case nothing is written.
     """
     source = read_source(source_directory)
@@ -61,15 +49,26 @@ def publish_collection(source_directory: Path, *, dry_run: bool = False) -> Publ
         if errors := errors or find_excess_records(records):
             raise CollectionError(*errors)
 
-        if previous and (previous.records, previous.is_sample) == (records, source.is_sample):
-            version, is_new_version = previous.version, False
-        else:
-            version, is_new_version = previous.version + 1 if previous else 1, True
+        latest_version = previous.version if previous else 0
+        has_changes = records != previous_records or (
+            previous is not None and source.is_sample != previous.is_sample
+        )
+        version = choose_version(latest_version, requested_version, has_changes=has_changes)
         if not dry_run:
             save_version(version, source, records)
 
     changes = {kind: compare_records(previous_records[kind], records[kind]) for kind in records}
-    return PublishResult(version, is_new_version, changes, source.warnings)
+    return PublishResult(version, version > latest_version, changes, source.warnings)
+
+
+def choose_version(latest_version: int, requested_version: int | None, *, has_changes: bool) -> int:
+    if requested_version is None:
+        return latest_version + 1 if has_changes else latest_version
+    if requested_version <= latest_version:
+        raise CollectionError(
+            f"--collection-version must be at least {latest_version + 1}, got {requested_version}."
+        )
+    return requested_version
 
 
 def lock_versions() -> None:
@@ -79,28 +78,6 @@ def lock_versions() -> None:
     """
     with connection.cursor() as cursor:
         cursor.execute(f"LOCK TABLE {CollectionVersion._meta.db_table} IN EXCLUSIVE MODE")
-
-
-def find_conflicts(source: Source, previous: CollectionVersion) -> list[str]:
-    """Find the changes that would alter the meaning of projects saved on phones."""
-    errors = []
-    if source.currency != previous.currency:
-        errors.append(
-            f"{SETTINGS_FILE_NAME}: currency cannot change from {previous.currency} to "
-            f"{source.currency}, because users' own prices and exchange rates depend on it."
-        )
-    for previous_sink, sink in compare_records(
-        previous.records["sinks"], source.records["sinks"]
-    ).changed:
-        row = source.sink_rows_by_id[str(sink["id"])]
-        errors += [
-            f"{row.format_location(field)}: {field} of sink {sink['id']} cannot change from "
-            f"{previous_sink[field]} to {sink[field]}, because saved drawings depend on it. "
-            "Give the changed model a new id."
-            for field in list_changed_fields(previous_sink, sink)
-            if field in SINK_GEOMETRY_FIELDS
-        ]
-    return errors
 
 
 def find_excess_records(records: RecordsByKind) -> list[str]:

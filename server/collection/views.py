@@ -16,6 +16,12 @@ class CollectionNotPublishedError(ApiError):
     default_detail = "The maker has not published a collection yet."
 
 
+class PreconditionFailedError(ApiError):
+    status_code = status.HTTP_412_PRECONDITION_FAILED
+    default_code = "precondition_failed"
+    default_detail = "The collection has changed. Check for an update again."
+
+
 class ManifestView(APIView):
     @extend_schema(
         operation_id="getManifest",
@@ -35,4 +41,8 @@ class ManifestView(APIView):
             content_type="application/json",
             headers={"ETag": manifest.etag, "Cache-Control": "no-cache"},
         )
-        return get_conditional_response(request, etag=manifest.etag, response=response) or response
+        result = get_conditional_response(request, manifest.etag, response=response) or response
+        # Django's own answer to a failed If-Match has no body.
+        if result.status_code == PreconditionFailedError.status_code:
+            raise PreconditionFailedError
+        return result

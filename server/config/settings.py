@@ -1,10 +1,12 @@
 """Settings come from the environment. Every default is safe in production."""
 
+import re
 from datetime import timedelta
 from pathlib import Path
 
 import environ
 import sentry_sdk
+from django.core.exceptions import ImproperlyConfigured
 
 from core.error_reporting import build_sentry_options
 
@@ -45,7 +47,6 @@ CSRF_COOKIE_SECURE = True
 
 DATABASES = {"default": {**env.db("DATABASE_URL"), "CONN_MAX_AGE": 60, "CONN_HEALTH_CHECKS": True}}
 DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 5)
-DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 MEDIA_URL = "/media/"
 MEDIA_ROOT = DATA_DIRECTORY / "media"
@@ -71,7 +72,6 @@ REST_FRAMEWORK = {
     "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "core.errors.handle_api_exception",
-    "COERCE_DECIMAL_TO_STRING": False,
     "NUM_PROXIES": TRUSTED_PROXY_COUNT,
 }
 SPECTACULAR_SETTINGS = {
@@ -94,6 +94,11 @@ EMAIL_USE_TLS = _smtp.get("EMAIL_USE_TLS", False)
 EMAIL_USE_SSL = _smtp.get("EMAIL_USE_SSL", False)
 EMAIL_TIMEOUT = env.int("EMAIL_TIMEOUT_SECONDS", default=30)
 DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM_ADDRESS")
+# The From and Message-ID headers are built around it.
+if not re.fullmatch(r"[^\s<>@]+@[^\s<>@]+", DEFAULT_FROM_EMAIL):
+    raise ImproperlyConfigured(
+        f"EMAIL_FROM_ADDRESS must be one address without a name, got {DEFAULT_FROM_EMAIL!r}"
+    )
 
 SEND_LIMIT_PER_CLIENT: int = env.int("SEND_LIMIT_PER_CLIENT", default=30)
 SEND_LIMIT_PER_RECIPIENT: int = env.int("SEND_LIMIT_PER_RECIPIENT", default=20)
@@ -138,7 +143,7 @@ LOGGING = {
     "disable_existing_loggers": False,
     "formatters": {
         "redacting": {
-            "class": "core.error_reporting.RedactingFormatter",
+            "class": "core.log_formatting.RedactingFormatter",
             "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
         },
     },

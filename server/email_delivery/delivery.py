@@ -17,9 +17,6 @@ logger = logging.getLogger(__name__)
 
 MAX_RETRIES = 3
 MAX_ATTEMPTS = MAX_RETRIES + 1
-RECOVERY_BATCH_SIZE = 500
-
-INTERRUPTED_REASON = "Sending was interrupted, so the email may not have arrived. Send it again."
 
 
 class TransientDeliveryError(Exception):
@@ -44,10 +41,7 @@ def deliver_send(send_id: UUID) -> None:
         return
 
     logger.warning(
-        "Send %s failed on attempt %d, SMTP reply code %s",
-        send_id,
-        email_send.attempt_count,
-        failure.reply_code,
+        "Send %s failed on attempt %d: %s", send_id, email_send.attempt_count, failure.log_message
     )
     # Matches no row if the claim expired and another worker took the send.
     own_claim = EmailSend.objects.filter(
@@ -88,18 +82,3 @@ def end_sends(sends: QuerySet[EmailSend], status: Status, error: str = "") -> No
         )
     for pdf_name in filter(None, pdf_names.values()):
         get_attachment_storage().delete(pdf_name)
-
-
-def fail_interrupted_sends() -> None:
-    """Ends each send whose claim expired on its last attempt."""
-    interrupted_sends = EmailSend.objects.filter(
-        claimable_at__lte=timezone.now(), attempt_count__gte=MAX_ATTEMPTS
-    )
-    end_sends(interrupted_sends, Status.FAILED, INTERRUPTED_REASON)
-
-
-def find_overdue_send_ids() -> list[UUID]:
-    """Finds sends whose task was lost. One that became due just now still has its task."""
-    cutoff = timezone.now() - settings.SEND_RECOVERY_INTERVAL
-    overdue_sends = EmailSend.objects.filter(claimable_at__lte=cutoff).order_by("claimable_at")
-    return list(overdue_sends.values_list("id", flat=True)[:RECOVERY_BATCH_SIZE])

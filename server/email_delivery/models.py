@@ -27,7 +27,7 @@ class DocumentKind(models.TextChoices):
 
 
 class EmailSend(models.Model):
-    """One email with its PDF. This row is the record of the send; Redis only wakes a worker."""
+    """One email with its PDF. This row is the record of the send; Redis only notifies workers."""
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     status = models.TextField(choices=Status, default=Status.QUEUED)

@@ -16,7 +16,7 @@ class SmtpFailure:
     """Holds none of the reply's text, because a reply may quote the recipient."""
 
     reason: str
-    reply_code: int | None
+    log_message: str
     is_permanent: bool
 
 
@@ -29,12 +29,12 @@ def transmit_message(message: EmailMessage) -> SmtpFailure | None:
         return classify_reply(reply_code, RECIPIENT_REFUSED_REASON)
     except smtplib.SMTPResponseException as error:
         return classify_reply(error.smtp_code, MESSAGE_REFUSED_REASON)
-    except OSError:
-        return SmtpFailure(UNREACHABLE_REASON, reply_code=None, is_permanent=False)
+    except OSError as error:
+        return SmtpFailure(UNREACHABLE_REASON, type(error).__name__, is_permanent=False)
     return None
 
 
 def classify_reply(reply_code: int, permanent_reason: str) -> SmtpFailure:
     is_permanent = reply_code >= 500
     reason = permanent_reason if is_permanent else DEFERRED_REASON
-    return SmtpFailure(reason, reply_code, is_permanent)
+    return SmtpFailure(reason, f"SMTP reply code {reply_code}", is_permanent)

@@ -1,4 +1,4 @@
-"""Accepts a send: stores its row and its PDF, then wakes a worker."""
+"""Accepts a send: stores its row and its PDF, then enqueues its delivery."""
 
 import logging
 import os

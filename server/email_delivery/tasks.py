@@ -3,13 +3,8 @@ from uuid import UUID
 from celery import shared_task
 from django.conf import settings
 
-from email_delivery.delivery import (
-    MAX_RETRIES,
-    TransientDeliveryError,
-    deliver_send,
-    fail_interrupted_sends,
-    find_overdue_send_ids,
-)
+from email_delivery.delivery import MAX_RETRIES, TransientDeliveryError, deliver_send
+from email_delivery.recovery import fail_interrupted_sends, find_overdue_send_ids
 from email_delivery.retention import delete_orphaned_pdfs, erase_expired_sends
 
 

@@ -20,7 +20,7 @@ VARIABLES = {
     "SEND_CLAIM_TIMEOUT_SECONDS": "8",
     "SEND_RECOVERY_INTERVAL_SECONDS": "1",
     "SEND_RETRY_BACKOFF_SECONDS": "1",
-    # With no headroom, a repeated request that counted against the limit would be refused.
+    # A repeated request that counted against this limit would cause a 429.
     "SEND_LIMIT_TOTAL": str(SEND_COUNT),
 }
 

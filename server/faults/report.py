@@ -35,7 +35,7 @@ def build_report(stack: Stack, sends: list[PlannedSend], interruptions: Counter[
             "attempts interrupted by a killed worker": interruptions.total(),
             "delivered": len(sent_ids),
             "failed with a reason, recipient refused": len(failed_ids & refused_ids),
-            "failed with a reason, retries used up": len(failed_ids - refused_ids),
+            "failed with a reason, retries exhausted": len(failed_ids - refused_ids),
             "second copies after a killed worker": (extra_copies & interruptions).total(),
         },
         violations={

@@ -1,1 +1,1 @@
-"""Real server processes on loopback, for the tests, the fault run and the benchmark."""
+"""Temporary instances of the server, for tests, benchmarks and development scripts."""

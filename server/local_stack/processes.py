@@ -9,6 +9,7 @@ from pathlib import Path
 
 LOOPBACK = "127.0.0.1"
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
+REPOSITORY_ROOT = SERVER_DIRECTORY.parent
 
 
 class ProcessGroup:

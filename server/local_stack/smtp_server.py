@@ -17,9 +17,9 @@ logging.getLogger("mail.log").setLevel(logging.ERROR)
 class RecordingSmtpServer:
     """Keeps accepted messages in memory. Its replies can be set, and it can be restarted."""
 
-    def __init__(self, delay_seconds: float = 0) -> None:
+    def __init__(self) -> None:
         self.port = find_free_port()
-        self.delay_seconds = delay_seconds
+        self.delay_seconds = 0.0
         self.recipient_replies: dict[str, str] = {}
         self.data_reply = OK
         self.messages: list[EmailMessage] = []

@@ -1,18 +1,14 @@
 import os
-import secrets
 import subprocess
 import sys
 import tempfile
 from collections.abc import Iterator
 from contextlib import ExitStack, contextmanager
 from pathlib import Path
-from urllib.parse import urlsplit
-
-import environ
-import psycopg
-from psycopg import sql
 
 from local_stack.client import ApiClient
+from local_stack.database import create_temporary_database
+from local_stack.environment import load_development_variables
 from local_stack.processes import (
     LOOPBACK,
     SERVER_DIRECTORY,
@@ -59,10 +55,11 @@ class Stack:
     def define_process(self, name: str, command: list[str]) -> ProcessGroup:
         return ProcessGroup(command, self.environment, self.directory / f"{name}.log")
 
-    def run_management_command(self, *arguments: str) -> None:
+    def run_management_command(self, *arguments: str) -> str:
+        """Returns the command's standard output."""
         command = [sys.executable, "manage.py", *arguments]
-        subprocess.run(
-            command, cwd=SERVER_DIRECTORY, env=self.environment, check=True, stdout=subprocess.PIPE
+        return subprocess.check_output(
+            command, cwd=SERVER_DIRECTORY, env=self.environment, text=True
         )
 
     def start_redis(self) -> None:
@@ -96,28 +93,6 @@ def run_stack(variables: dict[str, str]) -> Iterator[Stack]:
         except Exception:
             print_log_tails(directory)
             raise
-
-
-def load_development_variables() -> None:
-    """Sets each variable of dev/server.env that is not already exported."""
-    environ.Env.read_env(SERVER_DIRECTORY.parent / "dev" / "server.env")
-
-
-@contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yields the URL of a new database on the PostgreSQL server that DATABASE_URL names."""
-    name = f"vanitone_stack_{secrets.token_hex(4)}"
-    with psycopg.connect(build_database_url("postgres"), autocommit=True) as connection:
-        connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
-        try:
-            yield build_database_url(name)
-        finally:
-            connection.execute(sql.SQL("DROP DATABASE {} (FORCE)").format(sql.Identifier(name)))
-
-
-def build_database_url(database_name: str) -> str:
-    url = urlsplit(os.environ["DATABASE_URL"])
-    return f"{url.scheme}://{url.netloc}/{database_name}?{url.query}"
 
 
 def print_log_tails(directory: Path) -> None:

@@ -1,6 +1,6 @@
 """The production settings, with dev/server.env for each variable that is not exported."""
 
-from local_stack.stack import load_development_variables
+from local_stack.environment import load_development_variables
 
 load_development_variables()
 

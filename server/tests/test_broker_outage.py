@@ -16,11 +16,11 @@ def redis_outage(request, stack):
 
 @pytest.fixture
 def start_celery(stack):
-    def start():
+    def start_processes():
         stack.worker.start()
         stack.beat.start()
 
-    yield start
+    yield start_processes
     stack.beat.kill()
     stack.worker.kill()
 

@@ -34,3 +34,11 @@ def test_refuses_to_start_without_a_secret_key():
     result = run_deploy_check(variables)
 
     assert "Set the SECRET_KEY environment variable" in result.stderr
+
+
+def test_refuses_to_start_with_a_display_name_in_the_from_address():
+    variables = {**REQUIRED_VARIABLES, "EMAIL_FROM_ADDRESS": "Vanitone <drawings@example.com>"}
+
+    result = run_deploy_check(variables)
+
+    assert "EMAIL_FROM_ADDRESS must be one address without a name" in result.stderr

@@ -19,8 +19,18 @@ class UnreadableCell:
     reason: str
 
 
-# A Decimal comes from a numeric XLSX cell, to which the rules for typed separators do not apply.
-CellValue = str | Decimal
+@dataclass(frozen=True)
+class NumericCell:
+    """A workbook cell that holds a number. The rules for typed separators do not apply to it."""
+
+    number: Decimal
+    number_format: str
+
+    def __str__(self) -> str:
+        return f"{self.number:f}"
+
+
+CellValue = str | NumericCell
 Cell = CellValue | UnreadableCell
 
 
@@ -35,12 +45,24 @@ def normalize_keyword(text: str) -> str:
 
 
 def parse_text(value: CellValue) -> str:
-    text = value if isinstance(value, str) else f"{value:f}"
+    text = value if isinstance(value, str) else format_numeric_cell(value)
     if len(text) > MAX_TEXT_LENGTH:
         raise InvalidValueError(f"{len(text)} characters exceed the limit of {MAX_TEXT_LENGTH}.")
     if any(unicodedata.category(character) == "Cc" or character == "\ufffd" for character in text):
         raise InvalidValueError(f"{text!r} contains a control or replacement character; retype it.")
     return text
+
+
+def format_numeric_cell(cell: NumericCell) -> str:
+    """Return the text that a spreadsheet shows, such as the article code 0007 for the number 7."""
+    if cell.number_format.casefold() in ("general", "@"):
+        return str(cell)
+    if set(cell.number_format) == {"0"} and str(cell).isdecimal():
+        return str(cell).zfill(len(cell.number_format))
+    raise InvalidValueError(
+        f"the number {cell} has the format {cell.number_format}, so it may be shown as other "
+        "text. Format the cell as text and retype it."
+    )
 
 
 def parse_choice(value: CellValue, choices_by_keyword: Mapping[str, str]) -> str:

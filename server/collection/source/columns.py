@@ -15,19 +15,21 @@ class Column:
 
 
 IMAGE_ALIASES = ("image file", "image file name", "picture", "photo")
+ACTIVE_COLUMN = Column("active", is_required=False)
 
 COLUMNS: dict[RecordKind, tuple[Column, ...]] = {
     "shades": (
-        Column("id", ("shade id",)),
+        Column("id", ("shade id",), is_required=False),
         Column("articleCode", ("article", "article number", "article no", "code", "sku")),
         Column("name", ("shade", "shade name")),
-        Column("group", ("colour group", "color group", "category")),
+        Column("group", ("colour group", "color group", "category"), is_required=False),
         Column(
             "basePricePerM2",
             ("price", "base price", "price per m2", "price/m2", "base price/m2", "price per sqm"),
         ),
         Column("image", (*IMAGE_ALIASES, "swatch")),
         Column("textureWidthMm", ("texture width",), is_required=False),
+        ACTIVE_COLUMN,
     ),
     "sinks": (
         Column("id", ("sink id",)),
@@ -42,6 +44,7 @@ COLUMNS: dict[RecordKind, tuple[Column, ...]] = {
         Column("cutoutRadiusMm", ("cutout radius", "corner radius"), is_required=False),
         Column("price", ("unit price",)),
         Column("image", IMAGE_ALIASES, is_required=False),
+        ACTIVE_COLUMN,
     ),
     "edges": (
         Column("id", ("edge id",)),
@@ -50,7 +53,13 @@ COLUMNS: dict[RecordKind, tuple[Column, ...]] = {
         Column("radiusMm", ("radius",)),
         Column("pricePerM", ("price", "price/m", "price per metre", "price per meter")),
         Column("image", IMAGE_ALIASES, is_required=False),
+        ACTIVE_COLUMN,
     ),
+}
+PRICE_COLUMN_NAMES: dict[RecordKind, str] = {
+    "shades": "basePricePerM2",
+    "sinks": "price",
+    "edges": "pricePerM",
 }
 
 
@@ -72,6 +81,9 @@ class HeaderMatcher:
             if isinstance(header, str)
             else None
         )
+
+    def list_unknown_headers(self, headers: Sequence[Cell]) -> list[str]:
+        return [str(cell) for cell in headers if cell != "" and not self.get_column_name(cell)]
 
     def count_columns(self, cells: Sequence[Cell]) -> int:
         return len({self.get_column_name(cell) for cell in cells} - {None})

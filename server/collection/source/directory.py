@@ -1,23 +1,27 @@
 """Reads a source directory: collection.toml, three tables and images/."""
 
-import re
-import tomllib
 from collections.abc import Callable
 from dataclasses import dataclass, field
 from pathlib import Path
 
 from collection.errors import CollectionError
 from collection.records import RECORD_KINDS, MediaFile, Record, RecordKind, RecordsByKind
-from collection.source.columns import HeaderMatcher
+from collection.source.cells import parse_choice
+from collection.source.columns import PRICE_COLUMN_NAMES, HeaderMatcher
 from collection.source.csv_file import read_csv_table
-from collection.source.files import read_text_file
+from collection.source.groups import unify_group_spellings
 from collection.source.images import ImageDirectory
-from collection.source.record_reader import RecordReader, unify_group_spellings
+from collection.source.price_column import check_price_column
+from collection.source.record_reader import RecordReader
+from collection.source.settings_file import SETTINGS_FILE_NAME, read_settings
 from collection.source.table import Row, Table
 from collection.source.workbook import read_sheet_table
 
-SETTINGS_FILE_NAME = "collection.toml"
-UNIQUE_FIELDS = ("id", "articleCode")
+UNIQUE_COLUMN_NAMES = ("id", "articleCode")
+ACTIVE_CHOICES_BY_KEYWORD = {
+    **dict.fromkeys(("yes", "y", "true", "1"), "yes"),
+    **dict.fromkeys(("no", "n", "false", "0"), "no"),
+}
 
 
 @dataclass
@@ -27,10 +31,13 @@ class Source:
     currency: str
     is_sample: bool
     records: RecordsByKind = field(default_factory=lambda: {kind: [] for kind in RECORD_KINDS})
-    sink_rows_by_id: dict[str, Row] = field(default_factory=dict)
+    rows_by_kind_and_id: dict[tuple[RecordKind, str], Row] = field(default_factory=dict)
     image_files: list[MediaFile] = field(default_factory=list)
     errors: list[str] = field(default_factory=list)
     warnings: list[str] = field(default_factory=list)
+
+    def format_location(self, kind: RecordKind, record: Record, column_name: str) -> str:
+        return self.rows_by_kind_and_id[kind, str(record["id"])].format_location(column_name)
 
 
 def read_source(source_directory: Path) -> Source:
@@ -49,26 +56,6 @@ def read_source(source_directory: Path) -> Source:
     unify_group_spellings(source.records["shades"])
     source.image_files = [image.file for image in images.images_by_path.values()]
     return source
-
-
-def read_settings(path: Path) -> tuple[str, bool]:
-    """Return currency and is_sample."""
-    if not path.is_file():
-        raise CollectionError(f'{path} is missing. It needs a line such as: currency = "EUR"')
-    try:
-        settings = tomllib.loads(read_text_file(path))
-    except tomllib.TOMLDecodeError as error:
-        raise CollectionError(f"{path.name}: invalid TOML: {error}.") from error
-    currency = settings.pop("currency", None)
-    is_sample = settings.pop("is_sample", False)
-    errors = [f"{path.name}: {key} is not one of: currency, is_sample." for key in settings]
-    if not (isinstance(currency, str) and re.fullmatch("[A-Za-z]{3}", currency)):
-        errors.append(f'{path.name}: currency must be an ISO code such as "EUR", got {currency!r}.')
-    if not isinstance(is_sample, bool):
-        errors.append(f"{path.name}: is_sample must be true or false, got {is_sample!r}.")
-    if errors:
-        raise CollectionError(*errors)
-    return currency.upper(), is_sample
 
 
 def load_table(source_directory: Path, kind: RecordKind, matcher: HeaderMatcher) -> Table:
@@ -94,28 +81,35 @@ def add_records(
     source.warnings += [
         f'{table.name}: ignored the column "{header}".' for header in table.ignored_headers
     ]
+    rows = [row for row in table.rows if is_active(row) or row.errors]
     # A new project needs a shade and an edge, but no sink.
-    if not table.rows and kind != "sinks":
-        source.errors.append(f"{table.name}: at least one row is required below the header.")
-    row_numbers_by_value: dict[tuple[str, str], int] = {}
-    for row in table.rows:
-        record = read_record(row)
-        check_unique_fields(row, record, row_numbers_by_value)
+    if not rows and kind != "sinks":
+        source.errors.append(f"{table.name}: at least one active row is required.")
+    records = [read_record(row) for row in rows]
+    for column_name in UNIQUE_COLUMN_NAMES:
+        check_unique_column(rows, records, column_name)
+    source.warnings += check_price_column(rows, PRICE_COLUMN_NAMES[kind], source.currency)
+    for row, record in zip(rows, records, strict=True):
         source.errors += row.errors
         if not row.errors:
             source.records[kind].append(record)
-            if kind == "sinks":
-                source.sink_rows_by_id[str(record["id"])] = row
+            source.rows_by_kind_and_id[kind, str(record["id"])] = row
 
 
-def check_unique_fields(
-    row: Row, record: Record, row_numbers_by_value: dict[tuple[str, str], int]
-) -> None:
-    for field_name in UNIQUE_FIELDS:
-        value = record.get(field_name)
-        if isinstance(value, str):
-            first_number = row_numbers_by_value.setdefault(
-                (field_name, value.casefold()), row.number
-            )
+def is_active(row: Row) -> bool:
+    choice = row.read_value(
+        "active",
+        lambda value: parse_choice(value, ACTIVE_CHOICES_BY_KEYWORD),
+        is_required=row.has_column("active"),
+    )
+    return choice != "no"
+
+
+def check_unique_column(rows: list[Row], records: list[Record], column_name: str) -> None:
+    row_numbers_by_value: dict[str, int] = {}
+    for row, record in zip(rows, records, strict=True):
+        value = record.get(column_name)
+        if isinstance(value, str) and row.has_column(column_name):
+            first_number = row_numbers_by_value.setdefault(value.casefold(), row.number)
             if first_number != row.number:
-                row.add_error(field_name, f'"{value}" is already used in row {first_number}.')
+                row.add_error(column_name, f'"{value}" is already used in row {first_number}.')

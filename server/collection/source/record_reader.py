@@ -1,16 +1,16 @@
 """The rules of a shade, a sink model and an edge profile, applied to one row."""
 
 import re
-import unicodedata
-from collections import Counter
 from dataclasses import dataclass
 
 from collection.records import EDGE_SHAPES, SINK_MOUNTS, SINK_SHAPES, Record
 from collection.source.cells import CellValue, parse_choice, parse_text
 from collection.source.images import ImageDirectory
-from collection.source.quantities import parse_length_mm, parse_price
+from collection.source.lengths import parse_length_mm
+from collection.source.prices import parse_price
 from collection.source.table import Row
 
+DEFAULT_GROUP = "Solid surface"
 DEFAULT_TEXTURE_WIDTH_MM = 600
 
 # The ranges catch a length typed in another unit, such as 50 for a sink 50 cm wide.
@@ -47,10 +47,11 @@ class RecordReader:
     images: ImageDirectory
 
     def read_shade(self, row: Row) -> Record:
+        article_code = row.read_value("articleCode", parse_text)
         shade: Record = {
-            **read_common_fields(row),
-            "articleCode": row.read_value("articleCode", parse_text),
-            "group": row.read_value("group", parse_text),
+            **read_common_fields(row, default_id=article_code),
+            "articleCode": article_code,
+            "group": read_text_or_default(row, "group", DEFAULT_GROUP),
             "basePricePerM2": self.read_price(row, "basePricePerM2"),
         }
         image = row.read_value("image", self.images.load_image)
@@ -102,26 +103,17 @@ class RecordReader:
         return image.file.url if image else None
 
 
-def unify_group_spellings(shades: list[Record]) -> None:
-    """Give "Veined" and "veined" their most common spelling, so that the app shows one filter."""
-    spellings_by_key: dict[str, str] = {}
-    for group, _ in Counter(str(shade["group"]) for shade in shades).most_common():
-        spellings_by_key.setdefault(build_group_key(group), group)
-    for shade in shades:
-        shade["group"] = spellings_by_key[build_group_key(str(shade["group"]))]
-
-
-def build_group_key(group: str) -> str:
-    # normalize_keyword would merge the groups "A" and "A+".
-    return unicodedata.normalize("NFKC", group).casefold().removesuffix(".")
-
-
-def read_common_fields(row: Row) -> Record:
+def read_common_fields(row: Row, default_id: str | None = None) -> Record:
     return {
-        "id": row.read_value("id", parse_text),
+        "id": read_text_or_default(row, "id", default_id),
         "name": row.read_value("name", parse_text),
         "active": True,
     }
+
+
+def read_text_or_default(row: Row, column_name: str, default: str | None) -> str | None:
+    """The default replaces an absent column only: an empty cell may be part of a merged range."""
+    return row.read_value(column_name, parse_text) if row.has_column(column_name) else default
 
 
 def read_length(row: Row, column_name: str, *, is_required: bool = True) -> int | None:

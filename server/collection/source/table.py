@@ -33,12 +33,18 @@ class Row:
     def add_error(self, column_name: str, message: str) -> None:
         self.errors.append(f"{self.format_location(column_name)}: {message}")
 
+    def get_cell(self, column_name: str) -> Cell:
+        index = self.column_indexes.get(column_name)
+        return self.cells[index] if index is not None and index < len(self.cells) else ""
+
+    def has_column(self, column_name: str) -> bool:
+        return column_name in self.column_indexes
+
     def read_value(
         self, column_name: str, parse: Callable[[CellValue], T], *, is_required: bool = True
     ) -> T | None:
         """Return the parsed cell, or None if it is empty or invalid. Errors go to self.errors."""
-        index = self.column_indexes.get(column_name)
-        cell = self.cells[index] if index is not None and index < len(self.cells) else ""
+        cell = self.get_cell(column_name)
         if isinstance(cell, UnreadableCell):
             self.add_error(column_name, cell.reason)
         elif cell != "":
@@ -72,10 +78,7 @@ def read_table(name: str, cell_rows: Iterable[list[Cell]], matcher: HeaderMatche
     ]
     if len(rows) > MAX_RECORD_COUNT:
         raise CollectionError(f"{name}: the rows exceed the limit of {MAX_RECORD_COUNT:,}.")
-    ignored_headers = [
-        str(header) for header in headers if header != "" and not matcher.get_column_name(header)
-    ]
-    return Table(name, headers, rows, ignored_headers)
+    return Table(name, headers, rows, matcher.list_unknown_headers(headers))
 
 
 def count_used_cells(cells: list[Cell]) -> int:
@@ -111,8 +114,10 @@ def map_columns(location: str, headers: list[Cell], matcher: HeaderMatcher) -> d
                 f'{location}: the headers "{headers[first_index]}" and "{header}" both mean '
                 f"{column_name}. Rename or remove one."
             )
+    unknown_headers = ", ".join(f'"{header}"' for header in matcher.list_unknown_headers(headers))
+    hint = f" Unknown headers: {unknown_headers}." if unknown_headers else ""
     errors += [
-        f"{location}: the column {column_name} is missing."
+        f"{location}: the column {column_name} is missing.{hint}"
         for column_name in matcher.required_names
         if column_name not in column_indexes
     ]

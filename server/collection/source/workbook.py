@@ -12,7 +12,13 @@ from openpyxl.cell import MergedCell
 
 from collection.errors import CollectionError
 from collection.records import RecordKind
-from collection.source.cells import Cell, UnreadableCell, clean_text, normalize_keyword
+from collection.source.cells import (
+    Cell,
+    NumericCell,
+    UnreadableCell,
+    clean_text,
+    normalize_keyword,
+)
 from collection.source.columns import HeaderMatcher
 from collection.source.files import check_file_size
 from collection.source.table import Table, read_table
@@ -84,16 +90,20 @@ def convert_cell(result_cell: SheetCell | MergedCell, formula_cell: SheetCell | 
                 "save it."
             )
         return ""
-    # Libraries that cannot calculate, such as XlsxWriter, save 0 as the result of every formula.
+    if isinstance(value, bool):
+        return str(value).upper()
+    # 0 is also the result of a reference to an empty cell, and of every formula in a workbook
+    # written by a library that cannot calculate, such as XlsxWriter.
     if formula_cell.data_type == "f" and value == 0:
         return UnreadableCell(
-            "the formula's saved result is 0. Recalculate the workbook, or type 0 if it is meant."
+            "the formula's saved result is 0. Check its references and recalculate the workbook, "
+            "or type 0 if it is meant."
         )
     if result_cell.data_type == "e":
         return UnreadableCell(f"the cell holds the error {value}.")
     if isinstance(value, str):
         return clean_text(value)
-    if isinstance(value, bool) or not isinstance(value, int | float):
-        return UnreadableCell(f"{value} is a date, time or boolean. Format the cell as text.")
+    if not isinstance(value, int | float):
+        return UnreadableCell(f"{value} is a date or a time. Format the cell as text.")
     # Spreadsheets show 15 significant digits; the rest is binary rounding error.
-    return Decimal(f"{value:.15g}")
+    return NumericCell(Decimal(f"{value:.15g}"), result_cell.number_format)

@@ -1,5 +1,6 @@
 import csv
 import io
+import json
 import random
 from dataclasses import dataclass
 from pathlib import Path
@@ -9,10 +10,9 @@ from openpyxl import Workbook
 from PIL import Image
 
 from collection.errors import CollectionError
+from collection.models import CollectionVersion
 from collection.publishing import publish_collection
 from collection.source.directory import read_source
-
-SAMPLE_DIRECTORY = Path(__file__).resolve().parents[3] / "collection"
 
 
 def build_shade_row(number=101, **overrides):
@@ -25,6 +25,10 @@ def build_shade_row(number=101, **overrides):
         "image": "white.jpg",
         **overrides,
     }
+
+
+def omit_column(row, column_name):
+    return {name: value for name, value in row.items() if name != column_name}
 
 
 def build_sink_row(**overrides):
@@ -68,6 +72,11 @@ def encode_noise_image(side_px, image_format):
     return output.getvalue()
 
 
+def read_published_records(kind, version):
+    with getattr(CollectionVersion.objects.get(version=version), f"{kind}_file").open() as file:
+        return json.load(file)
+
+
 @dataclass
 class SourceDirectory:
     """A valid source with one record of each kind, whose files a test then replaces."""
@@ -93,7 +102,14 @@ class SourceDirectory:
         csv.writer(output).writerows([rows[0], *(row.values() for row in rows)])
         self.write_text(f"{kind}.csv", output.getvalue())
 
-    def replace_csv_with_workbook(self, shade=None, sheet_names=("shades", "sinks", "edges")):
+    def write_shade_prices(self, prices):
+        rows = [build_shade_row(index, basePricePerM2=price) for index, price in enumerate(prices)]
+        self.write_csv("shades", rows)
+
+    def replace_csv_with_workbook(
+        self, shade=None, sheet_names=("shades", "sinks", "edges"), shade_formats=None
+    ):
+        """`shade_formats` maps a cell of the shades sheet, such as B2, to its number format."""
         for csv_path in self.path.glob("*.csv"):
             csv_path.unlink()
         workbook = Workbook()
@@ -102,6 +118,8 @@ class SourceDirectory:
             sheet = workbook.create_sheet(sheet_name)
             sheet.append(list(row))
             sheet.append(list(row.values()))
+        for coordinate, number_format in (shade_formats or {}).items():
+            workbook[sheet_names[0]][coordinate].number_format = number_format
         workbook.save(self.path / "prices.xlsx")
 
     def read_records(self):
@@ -112,10 +130,17 @@ class SourceDirectory:
     def read_errors(self):
         return read_source(self.path).errors
 
+    def read_warnings(self):
+        return read_source(self.path).warnings
+
     def publish(self, **options):
         return publish_collection(self.path, **options)
 
-    def publish_expecting_errors(self):
+    def publish_shades(self, *numbers):
+        self.write_csv("shades", [build_shade_row(number) for number in numbers])
+        return self.publish()
+
+    def publish_expecting_errors(self, **options):
         with pytest.raises(CollectionError) as raised:
-            self.publish()
+            self.publish(**options)
         return raised.value.messages

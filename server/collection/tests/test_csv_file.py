@@ -47,9 +47,8 @@ def test_names_the_fix_for_another_encoding(source, encoding):
     assert 'as "CSV UTF-8"' in error
 
 
-@pytest.mark.parametrize("last_header", ["", ",notes"])
-def test_refuses_a_price_split_by_an_unquoted_decimal_comma(source, last_header):
-    last_cell = "," if last_header else ""
+@pytest.mark.parametrize(("last_header", "last_cell"), [("", ""), (",notes", ",")])
+def test_refuses_a_price_split_by_an_unquoted_decimal_comma(source, last_header, last_cell):
     source.write_text(
         "edges.csv",
         f"id,name,shape,radius,price{last_header}\n"
@@ -79,10 +78,12 @@ def test_counts_title_and_empty_rows_in_a_row_number(source):
     assert error.startswith("shades.csv, row 4, column E (basePricePerM2): ")
 
 
-def test_names_a_missing_column(source):
+def test_names_a_missing_column_and_the_unknown_headers(source):
     source.write_text("shades.csv", TEXT.replace("basePricePerM2", "Price (EUR)"))
 
-    assert source.read_errors() == ["shades.csv, row 1: the column basePricePerM2 is missing."]
+    assert source.read_errors() == [
+        'shades.csv, row 1: the column basePricePerM2 is missing. Unknown headers: "Price (EUR)".'
+    ]
 
 
 def test_refuses_two_headers_for_one_column(source):

@@ -1,7 +1,5 @@
 import pytest
 
-from collection.errors import CollectionError
-from collection.source.directory import read_source
 from collection.tests.factories import build_edge_row, build_shade_row, build_sink_row
 
 
@@ -22,7 +20,30 @@ def test_reports_every_error_of_every_file(source):
 def test_warns_of_an_ignored_column(source):
     source.write_csv("shades", [build_shade_row(Stock=4)])
 
-    assert read_source(source.path).warnings == ['shades.csv: ignored the column "Stock".']
+    assert source.read_warnings() == ['shades.csv: ignored the column "Stock".']
+
+
+@pytest.mark.parametrize("text", ["false", "FALSE", "No", "0"])
+def test_leaves_out_an_inactive_row(source, text):
+    inactive_row = build_shade_row(102, basePricePerM2="", active=text)
+    source.write_csv("shades", [build_shade_row(101, active="yes"), inactive_row])
+
+    assert [shade["id"] for shade in source.read_records()["shades"]] == ["s101"]
+
+
+@pytest.mark.parametrize("text", ["", "soon"])
+def test_refuses_an_active_cell_that_is_neither_yes_nor_no(source, text):
+    source.write_csv("shades", [build_shade_row(active=text)])
+
+    [error] = source.read_errors()
+
+    assert error.startswith("shades.csv, row 2, column G (active): ")
+
+
+def test_refuses_a_collection_whose_edges_are_all_inactive(source):
+    source.write_csv("edges", [build_edge_row(active="no")])
+
+    assert source.read_errors() == ["edges.csv: at least one active row is required."]
 
 
 def test_ignores_the_case_of_a_table_file_name(source):
@@ -42,35 +63,10 @@ def test_names_a_missing_table(source):
 def test_refuses_a_collection_without_shades(source):
     source.write_text("shades.csv", ",".join(build_shade_row()))
 
-    assert source.read_errors() == ["shades.csv: at least one row is required below the header."]
+    assert source.read_errors() == ["shades.csv: at least one active row is required."]
 
 
 def test_accepts_a_collection_without_sinks(source):
     source.write_text("sinks.csv", ",".join(build_sink_row()))
 
     assert source.read_records()["sinks"] == []
-
-
-def test_reads_settings_saved_with_a_byte_order_mark(source):
-    source.write_text("collection.toml", '\ufeffcurrency = "eur"\r\nis_sample = true')
-
-    result = read_source(source.path)
-
-    assert (result.currency, result.is_sample) == ("EUR", True)
-
-
-@pytest.mark.parametrize(
-    ("text", "expected_message"),
-    [
-        ("", "currency must be an ISO code"),
-        ('currency = "$"', "currency must be an ISO code"),
-        ("currency = USD", "invalid TOML"),
-        ('currency = "USD"\nis_sample = "no"', "is_sample must be true or false"),
-        ('currency = "USD"\nsample = true', "sample is not one of"),
-    ],
-)
-def test_refuses_invalid_settings(source, text, expected_message):
-    source.write_text("collection.toml", text)
-
-    with pytest.raises(CollectionError, match=expected_message):
-        read_source(source.path)

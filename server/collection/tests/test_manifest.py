@@ -70,3 +70,11 @@ def test_makes_one_query_for_the_requests_of_one_second(client, source, django_a
     with django_assert_num_queries(1):
         for _ in range(5):
             client.get(MANIFEST_PATH)
+
+
+def test_answers_a_failed_precondition_in_the_error_shape(client, source):
+    source.publish()
+
+    response = client.get(MANIFEST_PATH, headers={"If-Match": '"other"'})
+
+    assert (response.status_code, response.json()["error"]["code"]) == (412, "precondition_failed")

@@ -1,4 +1,3 @@
-import json
 import shutil
 from concurrent.futures import ThreadPoolExecutor
 
@@ -14,14 +13,10 @@ from collection.tests.factories import (
     build_shade_row,
     build_sink_row,
     encode_image,
+    read_published_records,
 )
 
 pytestmark = pytest.mark.django_db
-
-
-def read_published_records(kind, version):
-    with getattr(CollectionVersion.objects.get(version=version), f"{kind}_file").open() as file:
-        return json.load(file)
 
 
 def list_versions():
@@ -77,70 +72,49 @@ def test_a_price_change_keeps_every_image_url(source):
     assert list_image_urls(second.records) == list_image_urls(first.records)
 
 
-def test_lists_a_discontinued_record_last_with_its_data_in_every_later_version(source):
-    source.publish()
-    source.write_csv("shades", [build_shade_row(103)])
-    source.publish()
-    source.write_csv("shades", [build_shade_row(103), build_shade_row(102)])
+def test_lists_a_discontinued_record_last_in_every_later_version(source):
+    source.publish_shades(101)
+    source.publish_shades(103)
 
-    source.publish()
+    source.publish_shades(103, 102)
 
-    [original] = read_published_records("shades", version=1)
     shades = read_published_records("shades", version=3)
     assert [shade["id"] for shade in shades] == ["s103", "s102", "s101"]
-    assert shades[-1] == {**original, "active": False}
+
+
+def test_keeps_the_data_of_a_discontinued_record_in_every_later_version(source):
+    source.publish_shades(101)
+    source.publish_shades(103)
+
+    source.publish_shades(103, 102)
+
+    [original] = read_published_records("shades", version=1)
+    assert {**original, "active": False} in read_published_records("shades", version=3)
 
 
 def test_reactivates_a_discontinued_record_that_returns(source):
-    source.publish()
-    source.write_csv("shades", [build_shade_row(102)])
-    source.publish()
-    source.write_csv("shades", [build_shade_row(101), build_shade_row(102)])
+    source.publish_shades(101)
+    source.publish_shades(102)
 
-    source.publish()
+    source.publish_shades(101, 102)
 
     assert [shade["active"] for shade in read_published_records("shades", 3)] == [True, True]
 
 
-def test_refuses_a_change_of_currency(source):
-    source.publish()
-    source.write_text("collection.toml", 'currency = "EUR"')
-
-    [error] = source.publish_expecting_errors()
-
-    assert "currency cannot change from USD to EUR" in error
-
-
-@pytest.mark.parametrize("change", [{"widthMm": 520}, {"mounts": "both"}, {"shape": "oval"}])
-def test_refuses_a_change_of_sink_geometry(source, change):
-    source.publish()
-    source.write_csv("sinks", [build_sink_row(**change)])
-
-    [error] = source.publish_expecting_errors()
-
-    assert error.startswith("sinks.csv, row 2, column ")
-    assert f"{next(iter(change))} of sink linea cannot change" in error
-
-
-def test_refuses_new_geometry_under_the_id_of_a_discontinued_sink(source):
-    source.publish()
-    source.write_csv("sinks", [build_sink_row(id="other")])
-    source.publish()
-    source.write_csv("sinks", [build_sink_row(heightMm=150)])
-
-    [error] = source.publish_expecting_errors()
-
-    assert "cannot change from 140 to 150" in error
-
-
-def test_accepts_a_new_name_and_price_for_a_sink(source):
-    source.publish()
-    source.write_csv("sinks", [build_sink_row(name="Linea II", price=10)])
-
+def test_publishes_unchanged_records_under_a_requested_version(source):
     source.publish()
 
-    [sink] = read_published_records("sinks", version=2)
-    assert (sink["name"], sink["price"]) == ("Linea II", 10)
+    source.publish(requested_version=8)
+
+    assert list_versions() == [1, 8]
+
+
+def test_refuses_a_requested_version_that_is_not_higher_than_the_latest(source):
+    source.publish()
+
+    [error] = source.publish_expecting_errors(requested_version=1)
+
+    assert error == "--collection-version must be at least 2, got 1."
 
 
 def test_counts_discontinued_records_towards_the_limit(source):
@@ -200,9 +174,8 @@ def test_restores_the_lost_files_of_the_current_version(source, settings):
 def test_concurrent_publishes_each_build_on_the_previous_version(tmp_path):
     def publish_shade(number):
         source = SourceDirectory(tmp_path / f"source-{number}")
-        source.write_csv("shades", [build_shade_row(number)])
         try:
-            return source.publish().version
+            return source.publish_shades(number).version
         finally:
             connection.close()
 

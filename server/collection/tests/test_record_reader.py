@@ -6,6 +6,7 @@ from collection.tests.factories import (
     build_shade_row,
     build_sink_row,
     encode_image,
+    omit_column,
 )
 
 NO_CUTOUT = {"cutoutWidthMm": "", "cutoutDepthMm": "", "cutoutRadiusMm": ""}
@@ -35,6 +36,35 @@ def test_gives_a_group_its_most_common_spelling(source):
     )
 
     assert {shade["group"] for shade in source.read_records()["shades"]} == {"Veined"}
+
+
+def test_uses_the_article_code_as_the_id_without_an_id_column(source):
+    source.write_csv("shades", [omit_column(build_shade_row(), "id")])
+
+    assert source.read_records()["shades"][0]["id"] == "AC-101"
+
+
+def test_reports_a_duplicate_article_code_once_without_an_id_column(source):
+    source.write_csv("shades", [omit_column(build_shade_row(), "id")] * 2)
+
+    assert source.read_errors() == [
+        'shades.csv, row 3, column A (articleCode): "AC-101" is already used in row 2.'
+    ]
+
+
+def test_puts_every_shade_in_one_group_without_a_group_column(source):
+    source.write_csv("shades", [omit_column(build_shade_row(), "group")])
+
+    assert source.read_records()["shades"][0]["group"] == "Solid surface"
+
+
+@pytest.mark.parametrize("column_name", ["id", "group"])
+def test_refuses_an_empty_cell_in_an_id_or_group_column(source, column_name):
+    source.write_csv("shades", [build_shade_row(**{column_name: ""})])
+
+    [error] = source.read_errors()
+
+    assert error.endswith(f"({column_name}): a value is required.")
 
 
 def test_reads_a_sink(source):

@@ -73,8 +73,8 @@ def test_treats_a_formula_that_gives_empty_text_as_an_empty_cell(source):
     [
         ("=5000*1.07", "the formula has no saved result"),
         ("#REF!", "the cell holds the error #REF!"),
-        (date(2027, 5, 12), "is a date, time or boolean"),
-        (True, "is a date, time or boolean"),
+        (date(2027, 5, 12), "is a date or a time"),
+        (True, '"TRUE" is not a price'),
         (1.234, "has more than two decimals"),
         (-5, "outside the price range"),
     ],
@@ -118,3 +118,42 @@ def test_refuses_a_table_that_is_both_a_csv_file_and_a_sheet(source):
     [error] = source.read_errors()
 
     assert error.endswith("found prices.xlsx, shades.csv.")
+
+
+def test_keeps_the_leading_zeros_that_a_number_format_shows(source):
+    source.replace_csv_with_workbook(build_shade_row(articleCode=7), shade_formats={"B2": "0000"})
+
+    assert source.read_records()["shades"][0]["articleCode"] == "0007"
+
+
+@pytest.mark.parametrize(("value", "number_format"), [(101, '"AC-"000'), (101.1, "0.00")])
+def test_refuses_an_article_code_that_its_number_format_changes(source, value, number_format):
+    shade = build_shade_row(articleCode=value)
+    source.replace_csv_with_workbook(shade, shade_formats={"B2": number_format})
+
+    [error] = source.read_errors()
+
+    assert f"(articleCode): the number {value} has the format {number_format}" in error
+
+
+@pytest.mark.parametrize("number_format", ["[$$-409]#,##0.00", "#,##0.000", "#,##0 [$USD]"])
+def test_reads_a_formatted_price_at_its_value(source, number_format):
+    source.replace_csv_with_workbook(shade_formats={"E2": number_format})
+
+    assert source.read_records()["shades"][0]["basePricePerM2"] == 1250.5
+
+
+@pytest.mark.parametrize("number_format", ["#,##0.00 [$€-407]", '"£"#,##0', "#,##0 [$CHF]"])
+def test_refuses_a_price_formatted_in_another_currency(source, number_format):
+    source.replace_csv_with_workbook(shade_formats={"E2": number_format})
+
+    [error] = source.read_errors()
+
+    assert error.startswith(PRICE_LOCATION)
+    assert "the collection's currency is USD" in error
+
+
+def test_reads_a_boolean_cell_in_the_active_column(source):
+    source.replace_csv_with_workbook(build_shade_row(active=True))
+
+    assert len(source.read_records()["shades"]) == 1

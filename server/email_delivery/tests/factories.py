@@ -1,4 +1,5 @@
 import uuid
+from datetime import timedelta
 
 from django.core.files.base import ContentFile
 from django.core.files.uploadedfile import SimpleUploadedFile
@@ -6,6 +7,10 @@ from django.utils import timezone
 
 from email_delivery.models import EmailSend, get_attachment_storage
 from local_stack.client import REQUIRED_SEND_FIELDS, SAMPLE_PDF
+
+
+def add_minutes_to_now(minutes):
+    return timezone.now() + timedelta(minutes=minutes)
 
 
 def create_email_send(**overrides):

@@ -5,13 +5,9 @@ import pytest
 from django.utils import timezone
 
 from email_delivery import smtp
-from email_delivery.delivery import (
-    INTERRUPTED_REASON,
-    MAX_ATTEMPTS,
-)
 from email_delivery.models import EmailSend
-from email_delivery.tasks import deliver_send_task, recover_sends_task
-from email_delivery.tests.factories import create_email_send, list_stored_pdfs
+from email_delivery.tasks import deliver_send_task
+from email_delivery.tests.factories import add_minutes_to_now, create_email_send, list_stored_pdfs
 
 pytestmark = [pytest.mark.django_db, pytest.mark.usefixtures("smtp_server")]
 
@@ -25,10 +21,6 @@ def no_backoff(settings):
 def run_delivery(email_send):
     deliver_send_task.delay(str(email_send.id))
     email_send.refresh_from_db()
-
-
-def add_minutes_to_now(minutes):
-    return timezone.now() + timedelta(minutes=minutes)
 
 
 def test_is_sent_once_the_smtp_server_accepts_the_message(smtp_server):
@@ -138,37 +130,9 @@ def test_failure_under_an_expired_claim_does_not_overwrite_the_newer_claim():
 
     def fail_after_takeover(message):
         EmailSend.objects.update(attempt_count=2)
-        return smtp.SmtpFailure("Refused.", 550, is_permanent=True)
+        return smtp.SmtpFailure("Refused.", "SMTP reply code 550", is_permanent=True)
 
     with patch("email_delivery.delivery.transmit_message", fail_after_takeover):
         run_delivery(email_send)
 
     assert email_send.status == "sending"
-
-
-@pytest.mark.parametrize("status", ["queued", "sending"])
-def test_recovery_delivers_an_overdue_send(smtp_server, status):
-    create_email_send(status=status, claimable_at=add_minutes_to_now(-5))
-
-    recover_sends_task()
-
-    assert len(smtp_server.messages) == 1
-
-
-def test_recovery_leaves_a_send_that_has_just_become_due(smtp_server):
-    create_email_send()
-
-    recover_sends_task()
-
-    assert smtp_server.messages == []
-
-
-def test_recovery_fails_a_send_whose_last_attempt_was_interrupted():
-    email_send = create_email_send(
-        status="sending", attempt_count=MAX_ATTEMPTS, claimable_at=add_minutes_to_now(-1)
-    )
-
-    recover_sends_task()
-
-    email_send.refresh_from_db()
-    assert (email_send.status, email_send.error) == ("failed", INTERRUPTED_REASON)

@@ -10,11 +10,11 @@ pytestmark = pytest.mark.django_db
 
 @pytest.fixture
 def receive_message(smtp_server):
-    def receive(**overrides):
+    def deliver_and_get_message(**overrides):
         deliver_send(create_email_send(**overrides).id)
         return smtp_server.messages[-1]
 
-    return receive
+    return deliver_and_get_message
 
 
 def get_body(message, subtype):
@@ -80,11 +80,12 @@ def test_replies_go_to_the_sender(receive_message):
     assert receive_message(reply_to="dealer@example.com")["Reply-To"] == "dealer@example.com"
 
 
-def test_says_that_replies_are_not_read_without_a_reply_address(receive_message):
-    message = receive_message()
+def test_has_no_reply_to_header_without_a_reply_address(receive_message):
+    assert receive_message()["Reply-To"] is None
 
-    assert message["Reply-To"] is None
-    assert "Replies to this email are not read" in get_body(message, "plain")
+
+def test_says_that_replies_are_not_read_without_a_reply_address(receive_message):
+    assert "Replies to this email are not read" in get_body(receive_message(), "plain")
 
 
 def test_message_id_is_derived_from_the_send_id(receive_message):

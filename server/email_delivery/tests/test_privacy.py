@@ -12,7 +12,8 @@ from django.test import RequestFactory
 from sentry_sdk.transport import Transport
 
 from config.wsgi import application
-from core.error_reporting import RedactingFormatter, build_sentry_options
+from core.error_reporting import build_sentry_options
+from core.log_formatting import RedactingFormatter
 from local_stack.client import REQUIRED_SEND_FIELDS, SAMPLE_PDF
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -36,11 +37,11 @@ def read_sentry_output():
     transport = RecordingTransport()
     sentry_sdk.init("http://key@127.0.0.1/1", transport=transport, **build_sentry_options())
 
-    def read():
+    def read_payloads():
         sentry_sdk.flush()
         return "\n".join(transport.payloads)
 
-    yield read
+    yield read_payloads
     sentry_sdk.get_client().close()
     sentry_sdk.get_global_scope().set_client(None)
 
@@ -96,3 +97,13 @@ def test_log_has_the_smtp_reply_code_and_no_marker(log_output, smtp_server, repl
 
     assert f"SMTP reply code {reply_code}" in log_output.getvalue()
     assert MARKER not in log_output.getvalue()
+
+
+def test_log_has_the_error_type_of_a_failure_without_an_smtp_reply(
+    log_output, smtp_server, settings
+):
+    settings.EMAIL_USE_TLS = True
+
+    submit_marked_send()
+
+    assert "SMTPNotSupportedError" in log_output.getvalue()

@@ -1,10 +1,13 @@
 import uuid
-from datetime import timedelta
 
 import pytest
-from django.utils import timezone
 
-from email_delivery.tests.factories import create_email_send, list_stored_pdfs, post_send
+from email_delivery.tests.factories import (
+    add_minutes_to_now,
+    create_email_send,
+    list_stored_pdfs,
+    post_send,
+)
 
 pytestmark = pytest.mark.django_db
 
@@ -67,8 +70,8 @@ def test_limits_each_mailbox(client, settings, recipient, expected_status):
 
 def test_says_when_the_total_limit_allows_another_send(client, settings):
     settings.SEND_LIMIT_TOTAL = 2
-    create_email_send(created_at=timezone.now() - timedelta(minutes=50))
-    create_email_send(created_at=timezone.now() - timedelta(minutes=5))
+    create_email_send(created_at=add_minutes_to_now(-50))
+    create_email_send(created_at=add_minutes_to_now(-5))
 
     response = post_send(client)
 
@@ -81,7 +84,7 @@ def test_says_when_the_total_limit_allows_another_send(client, settings):
 
 def test_does_not_count_a_send_older_than_an_hour(client, settings):
     settings.SEND_LIMIT_TOTAL = 1
-    create_email_send(created_at=timezone.now() - timedelta(minutes=61))
+    create_email_send(created_at=add_minutes_to_now(-61))
 
     assert post_send(client).status_code == 202
 
@@ -97,7 +100,12 @@ def test_accepts_a_repeated_id_at_the_limit(client, settings):
 def test_limit_of_zero_refuses_every_send(client, settings):
     settings.SEND_LIMIT_TOTAL = 0
 
-    response = post_send(client)
+    assert post_send(client).status_code == 429
 
-    assert response.status_code == 429
+
+def test_stores_no_pdf_for_a_request_over_a_limit(client, settings):
+    settings.SEND_LIMIT_TOTAL = 0
+
+    post_send(client)
+
     assert list_stored_pdfs() == []

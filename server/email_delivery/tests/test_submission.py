@@ -19,8 +19,14 @@ def test_accepts_a_request_with_only_the_required_fields(client):
     response = post_send(client)
 
     assert response.status_code == 202
-    status = client.get(f"/send/{response.json()['id']}")
-    assert status.json() == {"status": "queued", "error": None}
+
+
+def test_status_of_an_accepted_send_is_queued(client):
+    send_id = post_send(client).json()["id"]
+
+    response = client.get(f"/send/{send_id}")
+
+    assert response.json() == {"status": "queued", "error": None}
 
 
 def test_accepts_empty_optional_fields(client):

@@ -21,10 +21,24 @@ class Command(BaseCommand):
         parser.add_argument(
             "--dry-run", action="store_true", help="print the changes without publishing"
         )
+        parser.add_argument(
+            "--collection-version",
+            type=int,
+            help="the new version's number, for phones that hold a higher one than this database",
+        )
 
-    def handle(self, *, source_directory: Path, dry_run: bool, **options: Any) -> None:
+    def handle(
+        self,
+        *,
+        source_directory: Path,
+        dry_run: bool,
+        collection_version: int | None,
+        **options: Any,
+    ) -> None:
         try:
-            result = publish_collection(source_directory, dry_run=dry_run)
+            result = publish_collection(
+                source_directory, dry_run=dry_run, requested_version=collection_version
+            )
         except (CollectionError, OSError) as error:
             raise CommandError(f"Nothing was published.\n{error}") from error
 
