@@ -1,4 +1,4 @@
-import type { SendStatus } from '../../src/services/types';
+import type { DeliveryStatus } from '../../src/domain/emailSend';
 import { type CollectionBundle, createSecondVersion } from './collectionVersions';
 
 /** `dropResponse` handles the request and then fails like a broken connection. */
@@ -22,7 +22,7 @@ export interface ModeOptions {
   message?: string;
 }
 
-export interface ReceivedSend extends SendStatus {
+export interface ReceivedSend extends DeliveryStatus {
   id: string;
   /** The text fields of the multipart form. */
   fields: Record<string, string>;
@@ -37,7 +37,7 @@ export interface FakeEndpoint {
   sends: ReceivedSend[];
   setMode(mode: EndpointMode, options?: ModeOptions): void;
   /** Sets the status that later sends start with. The default is `sent`. */
-  setInitialSendStatus(status: SendStatus['status'], error?: string): void;
+  setInitialSendStatus(status: DeliveryStatus['status'], error?: string): void;
   /** Serves `createSecondVersion` of the bundled collection, with optional further changes. */
   publishSecondVersion(transform?: (bundle: CollectionBundle) => CollectionBundle): void;
 }
@@ -64,7 +64,7 @@ export function createFakeEndpoint(
     mode: 'succeed',
     count: 0,
   };
-  let initialSendStatus: SendStatus = { status: 'sent', error: null };
+  let initialSendStatus: DeliveryStatus = { status: 'sent', error: null };
   let createVersion = (bundle: CollectionBundle) => bundle;
   let publishedBundle: CollectionBundle | undefined;
 

@@ -8,6 +8,7 @@ import {
 } from './length';
 import { priceFieldSchema } from './numberInput';
 import { MAX_NAME_LENGTH } from './project';
+import { createTextSchema } from './textInput';
 
 // prettier-ignore
 const LENGTH_LIMITS = {
@@ -91,11 +92,7 @@ export function createCustomSinkSchema(
   return z
     .object({
       ...(lengthSchemas as Record<LengthKey, z.ZodType<number, string>>),
-      name: z
-        .string()
-        .trim()
-        .min(1, 'Enter a name for the sink.')
-        .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
+      name: createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter a name for the sink.'),
       mounts: z.array(sinkMountSchema).min(1, 'Choose at least one way to mount it.'),
       shape: sinkModelSchema.shape.shape,
       price: priceFieldSchema,

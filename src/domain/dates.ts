@@ -34,3 +34,8 @@ export function formatRelativeDateTime(input: DateInput, now: Date = new Date())
     .join(':');
   return `${formatRelativeDate(date, now)} at ${timeText}`;
 }
+
+/** A comparator of ISO timestamps that sorts the newest first. */
+export function compareNewestFirst(first: string, second: string): number {
+  return Date.parse(second) - Date.parse(first);
+}

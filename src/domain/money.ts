@@ -13,6 +13,10 @@ export function roundMoney(amount: Big): Big {
   return amount.round(2, Big.roundHalfUp);
 }
 
+export function isWithinPriceLimit(price: Big.BigSource): boolean {
+  return new Big(price).lte(MAX_PRICE);
+}
+
 export function sumAmounts(amounts: readonly Big.BigSource[]): Big {
   return amounts.reduce<Big>((sum, amount) => sum.plus(amount), new Big(0));
 }

@@ -4,3 +4,6 @@ import { z } from 'zod';
 export function createTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`);
 }
+
+export const postalAddressSchema = createTextSchema(200);
+export const phoneNumberSchema = createTextSchema(40);

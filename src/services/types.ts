@@ -1,4 +1,5 @@
 import type { Manifest } from '../domain/collection';
+import type { DeliveryStatus, RecipientRole } from '../domain/emailSend';
 
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
@@ -94,7 +95,7 @@ export interface ErrorReporter {
 export interface SendRequest {
   id: string;
   recipient: string;
-  role: 'customer' | 'designer' | 'manufacturer';
+  role: RecipientRole;
   note: string;
   includeEstimate: boolean;
   documentKind: 'drawing' | 'quote';
@@ -102,11 +103,6 @@ export interface SendRequest {
   senderName: string;
   replyTo: string;
   pdfPath: string;
-}
-
-export interface SendStatus {
-  status: 'queued' | 'sending' | 'sent' | 'failed';
-  error: string | null;
 }
 
 /** Each call rejects with `HttpError`, `NetworkError` or `InvalidResponseError`. */
@@ -118,7 +114,7 @@ export interface ApiClient {
   fetchRecords(url: string): Promise<unknown>;
   submitSend(request: SendRequest): Promise<void>;
   /** Resolves to null when the server does not know `id`. */
-  fetchSendStatus(id: string): Promise<SendStatus | null>;
+  fetchSendStatus(id: string): Promise<DeliveryStatus | null>;
 }
 
 /** Everything that the app needs from the device and the network. */

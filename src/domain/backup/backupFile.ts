@@ -1,11 +1,12 @@
 import Big from 'big.js';
 import type { Collection } from '../collection';
+import { BYTES_PER_MB } from '../fileSize';
 import { pickUsedRecords } from '../project';
 import { decodeRecord, encodeRecord, type RecordFormat } from '../storedRecord';
 import { BACKUP_FILE_TYPE, backupSchema, type Backup, type UserData } from './schema';
 
 export const MAX_BACKUP_SIZE_MB = 50;
-export const MAX_BACKUP_SIZE_BYTES = MAX_BACKUP_SIZE_MB * 1024 * 1024;
+export const MAX_BACKUP_SIZE_BYTES = MAX_BACKUP_SIZE_MB * BYTES_PER_MB;
 
 const BACKUP_FORMAT: RecordFormat<Backup> = { schemaVersion: 1, schema: backupSchema };
 const BYTE_ORDER_MARK = /^\uFEFF/;

@@ -1,4 +1,4 @@
-import { findRecord, type CollectionRecords } from '../collection';
+import { deactivateRecord, listMissingRecords, type CollectionRecords } from '../collection';
 import {
   convertSettingsPrices,
   createDefaultSettings,
@@ -15,10 +15,6 @@ export function getRestoreConversion(from: CurrencyChoice, to: CurrencyChoice): 
   return from.currency === to.currency
     ? { fromRate: 1, toRate: 1 }
     : { fromRate: from.exchangeRate, toRate: to.exchangeRate };
-}
-
-function listMissingRecords<T extends { id: string }>(records: T[], knownRecords: T[]): T[] {
-  return records.filter(record => !findRecord(knownRecords, record.id));
 }
 
 /** Adds the overrides, favourites and own sinks that `settings` lacks. Both share a currency. */
@@ -84,8 +80,10 @@ export function addMissingRecords(
   records: CollectionRecords,
   collection: CollectionRecords,
 ): CollectionRecords {
-  const listAdditions = <T extends { id: string }>(candidates: T[], knownRecords: T[]): T[] =>
-    listMissingRecords(candidates, knownRecords).map(record => ({ ...record, active: false }));
+  const listAdditions = <T extends { id: string; active: boolean }>(
+    candidates: T[],
+    knownRecords: T[],
+  ): T[] => listMissingRecords(candidates, knownRecords).map(deactivateRecord);
   return {
     shades: [...restoredRecords.shades, ...listAdditions(records.shades, collection.shades)],
     sinks: [...restoredRecords.sinks, ...listAdditions(records.sinks, collection.sinks)],

@@ -1,8 +1,7 @@
-import Big from 'big.js';
 import type { Collection } from '../collection';
-import { MAX_PRICE } from '../money';
+import { isWithinPriceLimit } from '../money';
 import type { Project } from '../project';
-import { convertQuotePrices, type Quote, type QuoteRevision } from '../quote';
+import { convertQuotePrices, listServiceAmounts, type Quote, type QuoteRevision } from '../quote';
 import { listSettingsPrices, type Settings } from '../settings';
 import { listDifferentChoices, type ChoiceName } from './choices';
 import {
@@ -78,7 +77,7 @@ function countAdditions(before: Settings, after: Settings): RestorePlan['addedCo
   };
 }
 
-/** Works out what `backup` adds to `device`. Nothing that is as new or newer is replaced. */
+/** Calculates what `backup` adds to `device`. Nothing that is as new or newer is replaced. */
 export function planRestore(backup: Backup, device: DeviceData): RestorePlan {
   const settings = {
     ...mergeSettings(backup, device),
@@ -133,10 +132,6 @@ export function hasChanges({
 }
 
 export function exceedsPriceLimit({ settings, quotes }: RestorePlan): boolean {
-  const serviceAmounts = listRestoredRecords(quotes).flatMap(quote =>
-    quote.serviceLines.map(line => line.amount),
-  );
-  return [...listSettingsPrices(settings), ...serviceAmounts].some(price =>
-    new Big(price).gt(MAX_PRICE),
-  );
+  const serviceAmounts = listRestoredRecords(quotes).flatMap(listServiceAmounts);
+  return ![...listSettingsPrices(settings), ...serviceAmounts].every(isWithinPriceLimit);
 }

@@ -16,3 +16,15 @@ export function findRecord<T extends { id: string }>(
 export function getActiveRecords<T extends { active: boolean }>(records: readonly T[]): T[] {
   return records.filter(record => record.active);
 }
+
+/** Returns each of `records` whose id is not in `knownRecords`. */
+export function listMissingRecords<T extends { id: string }>(
+  records: readonly T[],
+  knownRecords: readonly T[],
+): T[] {
+  return records.filter(record => !findRecord(knownRecords, record.id));
+}
+
+export function deactivateRecord<T extends { active: boolean }>(record: T): T {
+  return { ...record, active: false };
+}

@@ -1,5 +1,5 @@
 import { isImageUrlValid, listImageUrls } from './images';
-import { findRecord } from './lookup';
+import { deactivateRecord, listMissingRecords } from './lookup';
 import {
   collectionSchema,
   MAX_RECORD_COUNT,
@@ -75,8 +75,7 @@ function appendRemovedRecords<T extends { id: string; active: boolean }>(
   records: T[],
   previousRecords: T[],
 ): T[] {
-  const removedRecords = previousRecords.filter(record => !findRecord(records, record.id));
-  return [...records, ...removedRecords.map(record => ({ ...record, active: false }))];
+  return [...records, ...listMissingRecords(previousRecords, records).map(deactivateRecord)];
 }
 
 /**

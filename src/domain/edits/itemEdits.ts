@@ -1,6 +1,6 @@
 import { findRecord, type CollectionRecords } from '../collection';
 import { getSinkCenters, MAX_PLACED_ITEM_COUNT, type PlacedItem, type Project } from '../project';
-import { clampToRange } from '../range';
+import { roundIntoRange } from '../range';
 import { findInteriorModel, type InteriorModel } from '../room/interiorModels';
 import { getCabinetWidthRange, moveItemTo, moveItemToFreePosition } from '../room/placement';
 import type { EditResult, ItemEdit } from './types';
@@ -90,10 +90,7 @@ export function applyItemEdit(
       );
     }
     case 'setCabinetWidth': {
-      const widthMm = clampToRange(
-        Math.round(edit.valueMm),
-        getCabinetWidthRange(project.lengthMm),
-      );
+      const widthMm = roundIntoRange(edit.valueMm, getCabinetWidthRange(project.lengthMm));
       return updateItem(project, edit.itemId, item =>
         item.kind === 'cabinet' ? moveItemTo(project, { ...item, widthMm }, item.xMm) : item,
       );

@@ -18,7 +18,7 @@ import {
   type EndSide,
   type Project,
 } from '../project';
-import { clampToRange } from '../range';
+import { clampToRange, roundIntoRange } from '../range';
 import type { EditResult, SinkEdit, SinkModelEdit } from './types';
 
 function centerSinks(project: Project, model: SinkModel): Project {
@@ -129,7 +129,7 @@ function setSinkSpacing(project: Project, model: SinkModel, valueMm: number): Pr
   }
   const spaced = {
     ...project,
-    sinkSpacingMm: clampToRange(Math.round(valueMm), getSinkSpacingRange(project, model)),
+    sinkSpacingMm: roundIntoRange(valueMm, getSinkSpacingRange(project, model)),
   };
   if (areSinksCentered(project, model)) {
     return centerSinks(spaced, model);
@@ -175,8 +175,7 @@ export function applySinkEdit(
       return { project: setSinkSpacing(project, model, edit.valueMm) };
     case 'setSinkSetback': {
       const range = getSinkSetbackRange(project.depthMm, model, project.sinkMount);
-      const sinkFrontSetbackMm =
-        edit.valueMm === null ? null : clampToRange(Math.round(edit.valueMm), range);
+      const sinkFrontSetbackMm = edit.valueMm === null ? null : roundIntoRange(edit.valueMm, range);
       return { project: { ...project, sinkFrontSetbackMm } };
     }
     case 'setFaucetHolePattern':

@@ -11,7 +11,7 @@ import {
   type Project,
   type UpstandSide,
 } from '../project';
-import { clampToRange } from '../range';
+import { roundIntoRange } from '../range';
 import type { EditResult } from './types';
 
 /** Keeps the sides in the order of `allSides`, whatever the order of ticking. */
@@ -25,21 +25,21 @@ function toggleSide<Side>(
 }
 
 export function setLength(project: Project, valueMm: number): Project {
-  return { ...project, lengthMm: clampToRange(Math.round(valueMm), LENGTH_RANGE_MM) };
+  return { ...project, lengthMm: roundIntoRange(valueMm, LENGTH_RANGE_MM) };
 }
 
 export function setDepth(project: Project, valueMm: number): Project {
-  return { ...project, depthMm: clampToRange(Math.round(valueMm), DEPTH_RANGE_MM) };
+  return { ...project, depthMm: roundIntoRange(valueMm, DEPTH_RANGE_MM) };
 }
 
 export function setThickness(project: Project, valueMm: number): Project {
-  return { ...project, thicknessMm: clampToRange(Math.round(valueMm), THICKNESS_RANGE_MM) };
+  return { ...project, thicknessMm: roundIntoRange(valueMm, THICKNESS_RANGE_MM) };
 }
 
 export function setUpstandHeight(project: Project, valueMm: number): Project {
   return {
     ...project,
-    upstandHeightMm: clampToRange(Math.round(valueMm), UPSTAND_HEIGHT_RANGE_MM),
+    upstandHeightMm: roundIntoRange(valueMm, UPSTAND_HEIGHT_RANGE_MM),
   };
 }
 

@@ -1,20 +1,20 @@
+import { clampToRange } from '../range';
 import type { EmailSend } from './schema';
 
-/** The wait before each of the three retries. */
+/** The delay before each of the three retries. */
 const RETRY_DELAYS_MS = [5_000, 20_000, 60_000];
-const MIN_POLL_DELAY_MS = 1_000;
-const MAX_POLL_DELAY_MS = 60_000;
+const POLL_DELAY_RANGE_MS = { min: 1_000, max: 60_000 };
 
 export function hasAttemptLeft(send: EmailSend): boolean {
   return send.attemptCount <= RETRY_DELAYS_MS.length;
 }
 
-/** Returns the wait before a pending send's next request. */
+/** Returns the delay before a pending send's next request. */
 export function getNextRequestDelayMs(send: EmailSend, nowMs: number): number {
   if (send.acceptedAt === null) {
     return RETRY_DELAYS_MS[send.attemptCount - 1] ?? 0;
   }
   // The delay follows from the send's age, so it survives a restart with no write for each poll.
   const ageMs = nowMs - Date.parse(send.acceptedAt);
-  return Math.min(MAX_POLL_DELAY_MS, Math.max(MIN_POLL_DELAY_MS, ageMs / 2));
+  return clampToRange(ageMs / 2, POLL_DELAY_RANGE_MS);
 }

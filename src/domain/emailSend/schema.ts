@@ -25,7 +25,7 @@ export const emailSendSchema = z.object({
   senderName: z.string(),
   replyTo: z.string(),
   status: z.enum(['queued', 'sending', 'sent', 'failed']),
-  /** Worded for the user. */
+  /** Shown to the user. */
   error: z.string().nullable(),
   /** The number of failed uploads since the user last asked for this send. */
   attemptCount: z.number().int().nonnegative(),
@@ -37,6 +37,10 @@ export const emailSendSchema = z.object({
   sentAt: z.iso.datetime().nullable(),
 });
 
+/** What the server knows about a send that it accepted. */
+export const deliveryStatusSchema = emailSendSchema.pick({ status: true, error: true });
+
 export type EmailSend = z.infer<typeof emailSendSchema>;
+export type DeliveryStatus = z.infer<typeof deliveryStatusSchema>;
 export type SendSource = EmailSend['source'];
 export type RecipientRole = EmailSend['role'];

@@ -1,10 +1,7 @@
-import type { EmailSend } from './schema';
+import type { DeliveryStatus, EmailSend } from './schema';
 
 type ProgressField = 'status' | 'error' | 'attemptCount' | 'acceptedAt' | 'sentAt';
 type NewEmailSend = Omit<EmailSend, ProgressField | 'submissionId'>;
-
-/** What the server knows about a send that it accepted. */
-type DeliveryStatus = Pick<EmailSend, 'status' | 'error'>;
 
 const INITIAL_PROGRESS: Pick<EmailSend, ProgressField> = {
   status: 'queued',
@@ -30,7 +27,7 @@ export function startUpload(send: EmailSend): EmailSend {
   return { ...send, status: 'sending' };
 }
 
-/** Queues an upload that a restart cut short. It uses no attempt. */
+/** Queues an upload that a restart interrupted. It uses no attempt. */
 export function requeueInterruptedUpload(send: EmailSend): EmailSend {
   const isUploading = send.status === 'sending' && send.acceptedAt === null;
   return isUploading ? { ...send, status: 'queued' } : send;
@@ -49,7 +46,7 @@ export function failSend(send: EmailSend, error: string): EmailSend {
   return { ...send, status: 'failed', error, acceptedAt: null };
 }
 
-/** Returns the same object when `delivery` brings no news. */
+/** Returns the same object when `delivery` changes nothing. */
 export function applyDeliveryStatus(
   send: EmailSend,
   delivery: DeliveryStatus,
@@ -58,7 +55,7 @@ export function applyDeliveryStatus(
   const acceptedSend = acceptSend(send, now);
   switch (delivery.status) {
     case 'sent':
-      // The server delivers within moments of accepting; the app may hear of it days later.
+      // The server delivers within moments of accepting; the app may poll days later.
       return { ...acceptedSend, status: 'sent', sentAt: acceptedSend.acceptedAt, pdfPath: null };
     case 'failed':
       return {

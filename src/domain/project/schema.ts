@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { sinkMountSchema } from '../collection';
 import type { Range } from '../range';
+import { createTextSchema } from '../textInput';
 import {
   DEPTH_RANGE_MM,
   LENGTH_RANGE_MM,
@@ -21,11 +22,10 @@ export const UPSTAND_SIDES = ['back', ...END_SIDES] as const;
 export const FAUCET_HOLE_PATTERNS = ['none', 'single', 'centerset', 'widespread'] as const;
 export const ITEM_KINDS = ['mirror', 'faucet', 'cabinet', 'shelf'] as const;
 
-export const projectNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name for the project.')
-  .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
+export const projectNameSchema = createTextSchema(MAX_NAME_LENGTH).min(
+  1,
+  'Enter a name for the project.',
+);
 
 const placedItemSchema = z.object({
   /** Unique within the project. */

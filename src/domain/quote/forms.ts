@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { optionalEmailAddressSchema } from '../emailSend';
 import { allowEmptyField, createDecimalFieldSchema, priceFieldSchema } from '../numberInput';
 import { COEFFICIENT_RANGE } from '../pricing';
-import { createTextSchema } from '../textInput';
+import { createTextSchema, phoneNumberSchema, postalAddressSchema } from '../textInput';
 import { PERCENT_RANGE } from './schema';
 
 const MAX_NAME_LENGTH = 80;
@@ -11,9 +11,9 @@ const MAX_LABEL_LENGTH = 60;
 export const quoteDetailsFormSchema = z.object({
   client: z.object({
     name: createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter the client’s name.'),
-    address: createTextSchema(200),
+    address: postalAddressSchema,
     email: optionalEmailAddressSchema,
-    phone: createTextSchema(40),
+    phone: phoneNumberSchema,
   }),
   jobName: createTextSchema(MAX_NAME_LENGTH),
 });

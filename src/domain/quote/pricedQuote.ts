@@ -3,7 +3,12 @@ import type { Collection } from '../collection';
 import { calculateTotal, type PricingSettings } from '../pricing';
 import { getBlockingMessage, type Project } from '../project';
 import type { Quote, QuoteLine } from './schema';
-import { calculateLineTotal, calculateQuoteTotals, type QuoteTotals } from './totals';
+import {
+  calculateLineTotal,
+  calculateQuoteTotals,
+  listServiceAmounts,
+  type QuoteTotals,
+} from './totals';
 
 interface QuotePricingContext {
   projects: Record<string, Project>;
@@ -70,7 +75,7 @@ export function priceQuote(quote: Quote, context: QuotePricingContext): PricedQu
     totals: calculateQuoteTotals({
       ...quote,
       lines,
-      serviceAmounts: quote.serviceLines.map(line => line.amount),
+      serviceAmounts: listServiceAmounts(quote),
     }),
     currency: context.pricing.currency,
     blockingMessage: getQuoteBlockingMessage(lines),

@@ -1,5 +1,6 @@
 import Big from 'big.js';
-import { roundMoney, sumAmounts } from '../money';
+import { roundMoney, sumAmounts, type DecimalValue } from '../money';
+import type { Quote } from './schema';
 
 export interface QuoteTotals<Amount = Big> {
   subtotal: Amount;
@@ -22,6 +23,10 @@ interface QuoteAmounts {
 
 function calculatePercentage(amount: Big, percent: Big.BigSource): Big {
   return roundMoney(amount.times(percent).times('0.01'));
+}
+
+export function listServiceAmounts({ serviceLines }: Pick<Quote, 'serviceLines'>): DecimalValue[] {
+  return serviceLines.map(line => line.amount);
 }
 
 export function calculateLineTotal({ unitTotal, quantity }: LineAmounts): Big {

@@ -1,5 +1,5 @@
 import { WALL_GAP_MM, type EndSide, type PlacedItem, type Project } from '../project';
-import { clampToRange, type Range } from '../range';
+import { roundIntoRange, type Range } from '../range';
 import { findInteriorModel } from './interiorModels';
 
 const FREE_END_ROOM_MM = 600;
@@ -34,8 +34,7 @@ export function getItemRange(layout: RoomLayout, item: PlacedItem): Range {
 
 /** Returns `item` itself when it does not move, so that its scene layer is not rebuilt. */
 export function moveItemTo(layout: RoomLayout, item: PlacedItem, xMm: number): PlacedItem {
-  // Adding 0 turns -0 into 0.
-  const clampedXMm = clampToRange(Math.round(xMm), getItemRange(layout, item)) + 0;
+  const clampedXMm = roundIntoRange(xMm, getItemRange(layout, item));
   return clampedXMm === item.xMm ? item : { ...item, xMm: clampedXMm };
 }
 

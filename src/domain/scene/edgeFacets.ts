@@ -1,4 +1,5 @@
 import type { EdgeProfile } from '../collection';
+import { clampToRange } from '../range';
 
 /** A point of an edge's section, with the light that the surface catches there. */
 export interface EdgeFacet {
@@ -43,10 +44,10 @@ export function listEdgeFacets({ shape, radiusMm }: EdgeShape, thicknessMm: numb
   const sizeMm =
     shape === 'bullnose'
       ? thicknessMm / 2
-      : Math.min(
-          Math.max(shape === 'square' ? 0 : radiusMm, MIN_RADIUS_MM),
-          thicknessMm * MAX_RADIUS_FRACTION,
-        );
+      : clampToRange(shape === 'square' ? 0 : radiusMm, {
+          min: MIN_RADIUS_MM,
+          max: thicknessMm * MAX_RADIUS_FRACTION,
+        });
   const lowerRows: FacetRow[] =
     shape === 'bullnose'
       ? [

@@ -6,7 +6,7 @@ import {
   type PlacedItem,
   type Project,
 } from '../project';
-import { clampToRange, type Range } from '../range';
+import { roundIntoRange, type Range } from '../range';
 import { findInteriorModel } from '../room/interiorModels';
 import { getItemRange } from '../room/placement';
 import { containsPoint, growBox } from './boxes';
@@ -77,8 +77,7 @@ export function getDraggedValue(
   const [nearestSnapMm] = snapsMm
     .filter(snapMm => getGap(snapMm) <= snapDistanceMm)
     .sort((first, second) => getGap(first) - getGap(second));
-  // Adding 0 turns -0 into 0.
-  return clampToRange(nearestSnapMm ?? valueMm, range) + 0;
+  return roundIntoRange(nearestSnapMm ?? valueMm, range);
 }
 
 /** Returns the project that a drop at `valueMm` gives, where faucets and mirrors follow their sinks. */

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { MAX_PRICE, roundMoney, type DecimalValue } from '../money';
+import { isWithinPriceLimit, roundMoney, type DecimalValue } from '../money';
 import type { Settings } from './schema';
 
 /** Both rates are units of a currency for one unit of the collection's currency. */
@@ -53,5 +53,5 @@ export function isConversionWithinLimit(
   prices: readonly DecimalValue[],
   conversion: PriceConversion,
 ): boolean {
-  return prices.every(price => new Big(convertOwnPrice(price, conversion)).lte(MAX_PRICE));
+  return prices.every(price => isWithinPriceLimit(convertOwnPrice(price, conversion)));
 }

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { optionalEmailAddressSchema } from '../emailSend';
 import { percentFieldSchema } from '../quote';
-import { createTextSchema } from '../textInput';
+import { createTextSchema, phoneNumberSchema, postalAddressSchema } from '../textInput';
 
 const MAX_LINE_LENGTH = 120;
-const MAX_ADDRESS_LENGTH = 200;
+const MAX_TAX_ID_LENGTH = 40;
 export const MAX_TERMS_LENGTH = 2000;
 
 export const senderFormSchema = z.object({
@@ -14,10 +14,10 @@ export const senderFormSchema = z.object({
 
 export const companyFormSchema = z.object({
   name: createTextSchema(MAX_LINE_LENGTH),
-  address: createTextSchema(MAX_ADDRESS_LENGTH),
-  phone: createTextSchema(40),
+  address: postalAddressSchema,
+  phone: phoneNumberSchema,
   email: optionalEmailAddressSchema,
-  taxId: createTextSchema(40),
+  taxId: createTextSchema(MAX_TAX_ID_LENGTH),
 });
 
 export const quoteDefaultsFormSchema = z.object({

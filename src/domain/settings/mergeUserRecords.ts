@@ -1,10 +1,15 @@
-import { findRecord, type Collection, type CollectionRecords, type SinkModel } from '../collection';
+import {
+  listMissingRecords,
+  type Collection,
+  type CollectionRecords,
+  type SinkModel,
+} from '../collection';
 
 function appendMissingRecords<T extends { id: string }>(
   records: T[],
   additions: readonly T[],
 ): T[] {
-  const missingRecords = additions.filter(addition => !findRecord(records, addition.id));
+  const missingRecords = listMissingRecords(additions, records);
   return missingRecords.length === 0 ? records : [...records, ...missingRecords];
 }
 

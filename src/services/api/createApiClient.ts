@@ -1,6 +1,7 @@
 import createClient from 'openapi-fetch';
 import { z } from 'zod';
 import { manifestSchema } from '../../domain/collection';
+import { deliveryStatusSchema } from '../../domain/emailSend';
 import { HttpError, InvalidResponseError, NetworkError } from '../errors';
 import type { ApiClient } from '../types';
 import type { paths } from './generatedTypes';
@@ -27,10 +28,6 @@ interface ApiResult {
 
 const errorBodySchema = z.object({ error: z.object({ message: z.string().min(1) }) });
 const acceptedSendSchema = z.object({ id: z.string() });
-const sendStatusSchema = z.object({
-  status: z.enum(['queued', 'sending', 'sent', 'failed']),
-  error: z.string().nullable(),
-});
 
 /** Runs one request within `timeoutMs`, which also covers reading the body. */
 async function executeRequest<T>(
@@ -99,7 +96,7 @@ export function createApiClient({ baseUrl, fetch, createFilePart }: ApiClientOpt
     },
     async fetchSendStatus(id) {
       try {
-        return await executeRequest(sendStatusSchema, signal =>
+        return await executeRequest(deliveryStatusSchema, signal =>
           client.GET('/send/{id}', { params: { path: { id } }, signal }),
         );
       } catch (error) {

@@ -1,5 +1,5 @@
 import type { EdgeProfile, Manifest, Shade, SinkModel } from '../../domain/collection';
-import type { SendStatus } from '../types';
+import type { DeliveryStatus } from '../../domain/emailSend';
 import type { components } from './generatedTypes';
 
 type ServerSchemas = components['schemas'];
@@ -11,5 +11,5 @@ export type SchemaCompatibility = [
   AssertAssignable<ServerSchemas['Shade'], Shade>,
   AssertAssignable<ServerSchemas['SinkModel'], SinkModel>,
   AssertAssignable<ServerSchemas['EdgeProfile'], EdgeProfile>,
-  AssertAssignable<ServerSchemas['SendStatus'], SendStatus>,
+  AssertAssignable<ServerSchemas['SendStatus'], DeliveryStatus>,
 ];

@@ -1,9 +1,10 @@
 import { CollectionRejectedError, MAX_IMAGE_SIZE_MB, type Manifest } from '../../domain/collection';
+import { BYTES_PER_MB } from '../../domain/fileSize';
 import type { Services } from '../../services/types';
 import type { StoreDependencies } from '../types';
 import type { CollectionSource } from './installCollection';
 
-const MAX_IMAGE_SIZE_BYTES = MAX_IMAGE_SIZE_MB * 1024 * 1024;
+const MAX_IMAGE_SIZE_BYTES = MAX_IMAGE_SIZE_MB * BYTES_PER_MB;
 
 async function downloadImage(
   { api, files }: Services,

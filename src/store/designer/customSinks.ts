@@ -1,12 +1,12 @@
 import { v4 as createUuid } from 'uuid';
-import { findRecord, type SinkModel } from '../../domain/collection';
+import { deactivateRecord, findRecord, type SinkModel } from '../../domain/collection';
 import { hasSameGeometry, type CustomSinkInput } from '../../domain/customSink';
 import { selectSettings } from '../settings/selectors';
 import { settingsChanged } from '../settings/slice';
 import type { AppThunk } from '../types';
 import { editProject } from './thunks';
 
-function putCustomSink(model: SinkModel): AppThunk {
+function upsertCustomSink(model: SinkModel): AppThunk {
   return (dispatch, getState) => {
     const otherModels = selectSettings(getState()).customSinkModels.filter(
       ({ id }) => id !== model.id,
@@ -17,7 +17,7 @@ function putCustomSink(model: SinkModel): AppThunk {
 
 /** The record stays, inactive, so that the projects that use it keep their sink. */
 export function removeCustomSink(model: SinkModel): AppThunk {
-  return putCustomSink({ ...model, active: false });
+  return upsertCustomSink(deactivateRecord(model));
 }
 
 /**
@@ -35,7 +35,7 @@ export function saveCustomSink(
     if (editedModel && editedModel.id !== id) {
       dispatch(removeCustomSink(editedModel));
     }
-    dispatch(putCustomSink({ ...input, id, imageUrl: null, active: true, isCustom: true }));
+    dispatch(upsertCustomSink({ ...input, id, imageUrl: null, active: true, isCustom: true }));
     const type = editedModel ? 'reviseSinkModel' : 'setSinkModel';
     dispatch(editProject(projectId, [{ type, sinkId: id }]));
   };

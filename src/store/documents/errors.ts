@@ -1,4 +1,5 @@
-const BYTES_PER_MB = 1024 * 1024;
+import { BYTES_PER_MB } from '../../domain/fileSize';
+import type { ErrorReporter } from '../../services/types';
 
 /** The server refuses a larger attachment. */
 export const MAX_PDF_SIZE_BYTES = 5 * BYTES_PER_MB;
@@ -11,7 +12,14 @@ export class PdfTooLargeError extends Error {
   }
 }
 
-/** Words a rejection of the thunks that render or share a file for the user. */
+/** A PDF over the limit is caused by the user's input, so it is not reported. */
+export function reportExportError(errorReporter: ErrorReporter, error: unknown): void {
+  if (!(error instanceof PdfTooLargeError)) {
+    errorReporter.reportError(error);
+  }
+}
+
+/** Returns the on-screen message for an error of the thunks that render or share a file. */
 export function getExportErrorMessage(error: unknown): string {
   if (error instanceof PdfTooLargeError) {
     // Rounded up, so that a size just over the limit does not read as the limit.

@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import type { PrintDocument } from '../../domain/documents';
 import type { FileSystem, SharedFile } from '../../services/types';
 import type { AppThunk } from '../types';
-import { PdfTooLargeError } from './errors';
+import { reportExportError } from './errors';
 import { renderDocumentPdf } from './renderDocumentPdf';
 
 const EXPORT_DIRECTORY = 'exports';
@@ -33,9 +33,7 @@ function shareNewFile(
       await writeFile(path);
       await shareSheet.shareFile({ ...description, path });
     } catch (error) {
-      if (!(error instanceof PdfTooLargeError)) {
-        errorReporter.reportError(error);
-      }
+      reportExportError(errorReporter, error);
       throw error;
     } finally {
       namesInUse.delete(name);

@@ -6,10 +6,11 @@ import {
   failSend,
   hasAttemptLeft,
   startUpload,
+  type DeliveryStatus,
   type EmailSend,
 } from '../../domain/emailSend';
 import { HttpError } from '../../services/errors';
-import type { SendRequest, SendStatus } from '../../services/types';
+import type { SendRequest } from '../../services/types';
 import { selectIsOnline } from '../deviceSlice';
 import type { AppThunk } from '../types';
 import { removeSendPdfs } from './pdfFiles';
@@ -39,7 +40,7 @@ function saveFailure(send: EmailSend, httpStatus: number | null = null): AppThun
 /** Resolves to null when the server does not know the send, and to undefined without an answer. */
 function fetchDeliveryStatus({
   submissionId,
-}: EmailSend): AppThunk<Promise<SendStatus | null | undefined>> {
+}: EmailSend): AppThunk<Promise<DeliveryStatus | null | undefined>> {
   return (_dispatch, _getState, { services, queryClient }) =>
     queryClient
       .query({
@@ -49,7 +50,7 @@ function fetchDeliveryStatus({
       .catch(() => undefined);
 }
 
-function saveDeliveryStatus(send: EmailSend, delivery: SendStatus): AppThunk<Promise<void>> {
+function saveDeliveryStatus(send: EmailSend, delivery: DeliveryStatus): AppThunk<Promise<void>> {
   return async dispatch => {
     const nextSend = applyDeliveryStatus(send, delivery, new Date().toISOString());
     dispatch(nextSend.status === 'failed' ? saveFailure(nextSend) : saveProgress(nextSend));

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { compareNewestFirst } from '../../domain/dates';
 import type { EmailSend, SendSource } from '../../domain/emailSend';
 import type { RootState } from '../types';
 
@@ -8,8 +9,8 @@ export function selectSend(state: RootState, sendId: string): EmailSend | undefi
 
 /** Newest first. */
 export const selectSortedSends = createSelector([(state: RootState) => state.outbox], sends =>
-  Object.values(sends).sort(
-    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  Object.values(sends).sort((first, second) =>
+    compareNewestFirst(first.createdAt, second.createdAt),
   ),
 );
 

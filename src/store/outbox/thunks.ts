@@ -7,7 +7,7 @@ import {
   type EmailSend,
   type SendSource,
 } from '../../domain/emailSend';
-import { PdfTooLargeError } from '../documents';
+import { reportExportError } from '../documents';
 import { flushWrites } from '../persistence/thunks';
 import { selectSettings } from '../settings/selectors';
 import type { AppThunk } from '../types';
@@ -22,7 +22,7 @@ export type SendDraft = Pick<
 
 /**
  * Stores the PDF and the send, then releases it to the processor and resolves to its id. When
- * either cannot be stored it rejects, nothing is sent, and `getExportErrorMessage` words the error.
+ * either cannot be stored it rejects, nothing is sent, and `getExportErrorMessage` gives the message.
  */
 export function enqueueSend(
   draft: SendDraft,
@@ -52,9 +52,7 @@ export function enqueueSend(
     } catch (error) {
       dispatch(sendsDeleted([id]));
       await dispatch(removeSendPdfs([id]));
-      if (!(error instanceof PdfTooLargeError)) {
-        services.errorReporter.reportError(error);
-      }
+      reportExportError(services.errorReporter, error);
       throw error;
     }
     dispatch(outboxRunRequested());

@@ -5,12 +5,13 @@ import type { AppThunk, RootState } from '../types';
 import { selectQuote } from './selectors';
 import { quotesSaved, revisionsAdded } from './slice';
 
+function getNumberAfter(quotes: readonly Quote[], minNumber: number): number {
+  return quotes.reduce((nextNumber, quote) => Math.max(nextNumber, quote.number + 1), minNumber);
+}
+
 /** Also looks at the quotes, because unreadable settings would restart the counter. */
 function selectNextQuoteNumber(state: RootState): number {
-  return Object.values(state.quotes.drafts).reduce(
-    (nextNumber, quote) => Math.max(nextNumber, quote.number + 1),
-    selectSettings(state).nextQuoteNumber,
-  );
+  return getNumberAfter(Object.values(state.quotes.drafts), selectSettings(state).nextQuoteNumber);
 }
 
 /** Returns a number that no quote has had. Every quote must be loaded. */
@@ -30,10 +31,7 @@ export function restoreQuotes(quotes: Quote[], revisions: QuoteRevision[]): AppT
   return (dispatch, getState) => {
     const state = getState();
     const takenNumbers = new Set(Object.values(state.quotes.drafts).map(quote => quote.number));
-    let nextQuoteNumber = quotes.reduce(
-      (nextNumber, quote) => Math.max(nextNumber, quote.number + 1),
-      selectNextQuoteNumber(state),
-    );
+    let nextQuoteNumber = getNumberAfter(quotes, selectNextQuoteNumber(state));
     const numberedQuotes = quotes.map(quote => {
       const number =
         selectQuote(state, quote.id)?.number ??

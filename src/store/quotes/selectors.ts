@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { compareNewestFirst } from '../../domain/dates';
 import {
   createQuoteContent,
   isContentIssued,
@@ -26,7 +27,7 @@ export const selectSortedQuotes = createSelector(
   drafts =>
     Object.values(drafts).sort(
       (first, second) =>
-        Date.parse(second.updatedAt) - Date.parse(first.updatedAt) || second.number - first.number,
+        compareNewestFirst(first.updatedAt, second.updatedAt) || second.number - first.number,
     ),
 );
 
@@ -43,7 +44,7 @@ const selectRevisionsByQuoteId = createSelector(
     const sortedRevisions = Object.values(revisions).sort(
       (first, second) =>
         second.revisionNumber - first.revisionNumber ||
-        Date.parse(second.issuedAt) - Date.parse(first.issuedAt),
+        compareNewestFirst(first.issuedAt, second.issuedAt),
     );
     for (const revision of sortedRevisions) {
       const laterRevisions = revisionsByQuoteId.get(revision.quoteId) ?? [];

@@ -1,4 +1,5 @@
 import type { DecimalValue } from '../../domain/money';
+import { listServiceAmounts } from '../../domain/quote';
 import {
   createDefaultSettings,
   isConversionWithinLimit,
@@ -14,9 +15,7 @@ import { ownPricesConverted, pricingChanged } from './slice';
 export type ConversionResult = 'applied' | 'priceLimitExceeded';
 
 function selectServiceAmounts(state: RootState): DecimalValue[] {
-  return Object.values(state.quotes.drafts).flatMap(quote =>
-    quote.serviceLines.map(line => line.amount),
-  );
+  return Object.values(state.quotes.drafts).flatMap(listServiceAmounts);
 }
 
 /** Both actions are dispatched in one tick, so prices are never stored under the wrong currency. */

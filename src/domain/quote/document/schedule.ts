@@ -15,6 +15,7 @@ import { getBuiltUpstandSides, getDiscontinuedMessages } from '../../project';
 import { buildScenePicture } from '../../scene';
 import { createSvgNode, type SvgPicture } from '../../svg';
 import type { IssuedLine, QuoteContent } from '../schema';
+import { listServiceAmounts } from '../totals';
 import type { Section } from './paginate';
 import { TEXT_STYLES } from './styles';
 
@@ -154,10 +155,7 @@ export function layoutSchedule(
 }
 
 export function layoutServices(content: QuoteContent, width: number): Section {
-  const amountColumn = createAmountColumn(
-    content.serviceLines.map(line => line.amount),
-    content.currency,
-  );
+  const amountColumn = createAmountColumn(listServiceAmounts(content), content.currency);
   const columns = [{ width: width - amountColumn.width }, amountColumn];
   return {
     header: layoutHeader(['SERVICES', 'AMOUNT'], columns),
