@@ -49,11 +49,9 @@ export function OptionRow<Option extends { id: string }>({
       data={options}
       initialNumToRender={16}
       keyExtractor={option => option.id}
-      renderItem={({ item }) => <View style={[styles.cell, { width }]}>{renderOption(item)}</View>}
+      renderItem={({ item }) => <View style={{ width }}>{renderOption(item)}</View>}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.cell}
       ListFooterComponent={footer}
-      ListFooterComponentStyle={styles.cell}
       onContentSizeChange={revealSelection}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -74,5 +72,4 @@ export const optionStyles = StyleSheet.create({ option: { flexGrow: 1 } });
 const styles = StyleSheet.create({
   row: { flexGrow: 0, marginHorizontal: -spacing.screen },
   content: { gap: spacing.sm, paddingHorizontal: spacing.screen },
-  cell: { flexGrow: 1 },
 });
