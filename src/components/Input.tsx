@@ -10,7 +10,15 @@ export interface InputProps extends TextInputProps {
 }
 
 /** The themed text input inside every field. The field draws its frame and its focus ring. */
-export function Input({ value, onChangeText, style, ...inputProps }: InputProps): ReactElement {
+export function Input({
+  value,
+  onChangeText,
+  onFocus,
+  onBlur,
+  selectTextOnFocus,
+  style,
+  ...inputProps
+}: InputProps): ReactElement {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const maxFontScale = useMaxFontScale();
@@ -28,6 +36,10 @@ export function Input({ value, onChangeText, style, ...inputProps }: InputProps)
     }
   }, [pendingText]);
 
+  // While the prop is set, Android selects all at the next layout, which a typed digit can cause.
+  const [isFocused, setIsFocused] = useState(false);
+  const isSelectionPending = selectTextOnFocus && !isFocused;
+
   return (
     <TextInput
       value={pendingText ?? value}
@@ -35,6 +47,15 @@ export function Input({ value, onChangeText, style, ...inputProps }: InputProps)
         setPendingText(text);
         onChangeText(text);
       }}
+      onFocus={event => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={event => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
+      selectTextOnFocus={isSelectionPending}
       placeholderTextColor={colors.textSecondary}
       // Android paints the selection in this exact colour, which would hide the text if opaque.
       selectionColor={Platform.OS === 'android' ? `${colors.accent}4D` : colors.accent}
