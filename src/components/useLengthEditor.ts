@@ -1,4 +1,5 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 import {
   formatLength,
   formatLengthNumber,
@@ -122,6 +123,18 @@ export function useLengthEditor({
     }
   });
   useEffect(() => discardStaleState(valueMm), [discardStaleState, valueMm]);
+
+  // The system may end a backgrounded app, which would leave 999 stored where 9999 was typed.
+  const revertInvalidText = useStableCallback(() => {
+    if (typingRun && readText(typingRun.text, typingRun.initialMm).status !== 'valid') {
+      setTypingRun({ ...typingRun, appliedMm: typingRun.initialMm });
+      applyValue(typingRun.initialMm, typingRun.editId);
+    }
+  });
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', revertInvalidText);
+    return () => subscription.remove();
+  }, [revertInvalidText]);
 
   // Unmounting fires no blur, and would leave 999 applied where 9999 was typed. It also removes the
   // inline message, so a toast repeats one that the user had no time to read.

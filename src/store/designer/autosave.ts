@@ -11,9 +11,14 @@ export function startAutosave(startListening: StartListening): void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   startListening({
     matcher: isAnyOf(designChanged, editUndone, editRedone),
-    effect: (_action, { dispatch }) => {
+    effect: (_action, { dispatch, getState }) => {
       clearTimeout(timer);
-      timer = setTimeout(() => dispatch(saveDesigns()), AUTOSAVE_DELAY_MS);
+      if (getState().device.isInForeground) {
+        timer = setTimeout(() => dispatch(saveDesigns()), AUTOSAVE_DELAY_MS);
+      } else {
+        // Timers do not run in the background.
+        dispatch(saveDesigns());
+      }
     },
   });
   // The system may end a backgrounded app without notice.
