@@ -40,3 +40,11 @@ test('cannot step below the minimum', () => {
   render(<ControlledStepper initialValue={1} />);
   expect(screen.getByRole('button', { name: 'Decrease quantity' })).toBeDisabled();
 });
+
+test('a change from elsewhere replaces the typed text', () => {
+  const props = { label: 'Quantity', min: 1, max: 365, onChange: jest.fn() };
+  render(<QuantityStepper {...props} value={30} />);
+  fireEvent.changeText(screen.getByLabelText('Quantity'), '');
+  screen.rerender(<QuantityStepper {...props} value={60} />);
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('60');
+});

@@ -17,6 +17,12 @@ interface QuantityStepperProps {
   style?: StyleProp<ViewStyle>;
 }
 
+interface TypingRun {
+  text: string;
+  initialValue: number;
+  appliedValue: number;
+}
+
 function parseInteger(text: string): number | null {
   return /^\d+$/.test(text.trim()) ? Number(text) : null;
 }
@@ -31,7 +37,7 @@ export function QuantityStepper({
   style,
 }: QuantityStepperProps): ReactElement {
   const { fieldRef, isFocused, setFocused } = useFieldFocus();
-  const [typingRun, setTypingRun] = useState<{ text: string; initialValue: number } | null>(null);
+  const [typingRun, setTypingRun] = useState<TypingRun | null>(null);
   const [message, setMessage] = useState<string | null>(null);
 
   function clampQuantity(quantity: number): number {
@@ -45,13 +51,16 @@ export function QuantityStepper({
   }
 
   function changeText(text: string): void {
-    setTypingRun({ text, initialValue: typingRun?.initialValue ?? value });
-    setMessage(null);
     const quantity = parseInteger(text);
-    if (quantity !== null && quantity === clampQuantity(quantity)) {
-      applyQuantity(quantity);
-    }
+    const appliedValue =
+      quantity !== null && quantity === clampQuantity(quantity) ? quantity : value;
+    setTypingRun({ text, initialValue: typingRun?.initialValue ?? value, appliedValue });
+    setMessage(null);
+    applyQuantity(appliedValue);
   }
+
+  // A change from elsewhere, such as a preset, replaces the typed text.
+  useEffect(() => setTypingRun(run => (run?.appliedValue === value ? run : null)), [value]);
 
   const commitText = useStableCallback(() => {
     if (!typingRun) {
