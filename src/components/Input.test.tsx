@@ -20,3 +20,13 @@ test('selects the text again at the next focus', () => {
   fireEvent(input, 'blur');
   expect(input).toHaveProp('selectTextOnFocus', true);
 });
+
+test('starts with its text selected when it takes the focus by itself', () => {
+  expect(renderInput({ autoFocus: true })).toHaveProp('selection', { start: 0, end: 4 });
+});
+
+test('leaves the selection to the user once focused', () => {
+  const input = renderInput({ autoFocus: true });
+  fireEvent(input, 'focus');
+  expect(input).not.toHaveProp('selection');
+});

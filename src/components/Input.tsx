@@ -56,6 +56,10 @@ export function Input({
         onBlur?.(event);
       }}
       selectTextOnFocus={isSelectionPending}
+      // iOS applies `selectTextOnFocus` to a tap, and not to `autoFocus`.
+      selection={
+        isSelectionPending && inputProps.autoFocus ? { start: 0, end: value.length } : undefined
+      }
       placeholderTextColor={colors.textSecondary}
       // Android paints the selection in this exact colour, which would hide the text if opaque.
       selectionColor={Platform.OS === 'android' ? `${colors.accent}4D` : colors.accent}
