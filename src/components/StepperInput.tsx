@@ -1,6 +1,8 @@
-import { memo, useRef, type ReactElement, type RefObject } from 'react';
+import { memo, useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import {
+  Keyboard,
   PixelRatio,
+  Platform,
   Pressable,
   StyleSheet,
   type StyleProp,
@@ -106,6 +108,16 @@ export function StepperInput({
 }: StepperFrameProps & NumberInputProps): ReactElement {
   const frameProps = { label, suffix, isFocused, canDecrease, canIncrease, onStep, style };
   const inputRef = useRef<TextInput>(null);
+
+  // Android's back button hides the keyboard without a blur, which is what commits the typed text.
+  useEffect(() => {
+    if (!isFocused || Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = Keyboard.addListener('keyboardDidHide', () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, [isFocused]);
+
   const input = (
     <Input
       {...inputProps}
