@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { Amount } from './Amount';
 
 test.each([
@@ -12,4 +13,14 @@ test.each([
   );
 
   expect(screen.getByText(text)).toHaveStyle({ fontSize: expectedFontSize });
+});
+
+test('has no fixed line height, which iOS could fail to fit at any font size', () => {
+  render(
+    <Amount variant="total" fittingLength={10}>
+      $4,200.00
+    </Amount>,
+  );
+
+  expect(StyleSheet.flatten(screen.getByText('$4,200.00').props.style).lineHeight).toBeUndefined();
 });

@@ -22,7 +22,8 @@ export function Amount({ fittingLength, style, ...textProps }: AmountProps): Rea
       numberOfLines={1}
       adjustsFontSizeToFit
       maxFontSizeMultiplier={clampToRange(fittingScale, FONT_SCALE_RANGE)}
-      style={[{ fontSize }, style]}
+      // With a fixed line height, iOS falls to 4 pt when rounding leaves the frame slightly too low.
+      style={[{ fontSize, lineHeight: undefined }, style]}
     />
   );
 }
