@@ -23,6 +23,7 @@ interface SceneDimensionsProps {
   collection: CollectionRecords;
   displayUnit: DisplayUnit;
   focus: SceneFocus;
+  isBottomCovered?: boolean;
   camera: Camera;
   viewport: Viewport;
 }
@@ -32,13 +33,15 @@ export function SceneDimensions({
   collection,
   displayUnit,
   focus,
+  isBottomCovered,
   camera,
   viewport,
 }: SceneDimensionsProps): ReactNode {
   if (focus === 'size') {
     const labelBottom =
       getLengthDimension(project, true).y * camera.scale + camera.y + LABEL_HEIGHT;
-    const clearsButtons = labelBottom <= viewport.height - viewport.bottomInset - BUTTON_ROW_HEIGHT;
+    const clearsButtons =
+      !isBottomCovered || labelBottom <= viewport.height - viewport.bottomInset - BUTTON_ROW_HEIGHT;
     const dimension = getLengthDimension(project, clearsButtons && !isViewportShort(viewport));
     return (
       <DimensionLine
