@@ -5,7 +5,7 @@ from django.core.files.storage import default_storage
 
 from collection.errors import CollectionError
 from collection.models import CollectionVersion
-from collection.records import IMAGE_DIRECTORY, hash_content, list_image_urls
+from collection.records import IMAGE_DIRECTORY, RECORD_KINDS, hash_content, list_image_urls
 from collection.serializers import ManifestSerializer
 
 
@@ -15,9 +15,11 @@ def export_collection(output_directory: Path, version: int | None = None) -> Col
     image_file_names = export_images(
         list_image_urls(collection_version.records), output_directory / "images"
     )
+    # PostgreSQL's jsonb reorders keys.
+    records: dict[str, object] = {kind: collection_version.records[kind] for kind in RECORD_KINDS}
     bundle = {
         "manifest": ManifestSerializer(collection_version).data,
-        **collection_version.records,
+        **records,
         "imageFileNames": image_file_names,
     }
     bundle_text = json.dumps(bundle, ensure_ascii=False, indent=2)

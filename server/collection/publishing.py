@@ -33,7 +33,7 @@ def publish_collection(
 ) -> PublishResult:
     """Publish source_directory as the next version, unless it equals the latest one.
 
-    A requested_version is published even if it equals the latest one.
+    With requested_version, a version of that number is published even if nothing changed.
     Raises CollectionError with every error found, in which case nothing is written.
     """
     source = read_source(source_directory)
