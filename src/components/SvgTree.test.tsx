@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { Rect, Svg } from 'react-native-svg';
+import { Image, Rect, Svg } from 'react-native-svg';
 import { createSvgNode, type SvgNode } from '../domain/svg';
 import { ImageUriProvider } from './ImageUriProvider';
 import { SvgTree } from './SvgTree';
@@ -64,4 +64,11 @@ test('keeps the native view of a node whose values change', () => {
   const firstRect = screen.UNSAFE_getByType(Rect).instance;
   rerender(<Picture nodes={[createSvgNode('rect', { x: 2 })]} />);
   expect(screen.UNSAFE_getByType(Rect).instance === firstRect).toBe(true);
+});
+
+test('replaces the native view of an image whose URI changes', () => {
+  const { rerender } = render(<Picture nodes={[IMAGE_NODE]} />);
+  const firstImage = screen.UNSAFE_getByType(Image).instance;
+  rerender(<Picture nodes={[IMAGE_NODE]} resolveUri={reference => `file://${reference}`} />);
+  expect(screen.UNSAFE_getByType(Image).instance === firstImage).toBe(false);
 });

@@ -20,7 +20,9 @@ import { useImageUri } from './ImageUriProvider';
 
 function ResolvedImage({ href, ...attributes }: SvgAttributes): ReactElement {
   const resolveImageUri = useImageUri();
-  return <Image {...attributes} href={resolveImageUri(String(href))} />;
+  const uri = resolveImageUri(String(href));
+  // iOS releases a view's decoded image when the view is removed, and not when its URI changes.
+  return <Image key={uri} {...attributes} href={uri} />;
 }
 
 const COMPONENT_BY_TAG: Record<SvgTag, ElementType> = {
