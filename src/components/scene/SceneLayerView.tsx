@@ -1,5 +1,5 @@
 import { memo, useMemo } from 'react';
-import { paintParts, type SceneLayer, type ScenePart } from '../../domain/scene';
+import { paintParts, type SceneDetail, type SceneLayer, type ScenePart } from '../../domain/scene';
 import { SvgTree } from '../SvgTree';
 import { createSlot } from '../createSlot';
 import { LayerCanvas } from './LayerCanvas';
@@ -8,12 +8,19 @@ import { useDefinitionPrefix } from './useDefinitionPrefix';
 
 const PartsSlot = createSlot();
 
-const Part = memo(function PaintedPart({ part, idPrefix }: { part: ScenePart; idPrefix: string }) {
-  return <SvgTree nodes={paintParts([part], idPrefix, 'full')} />;
+interface PartProps {
+  part: ScenePart;
+  idPrefix: string;
+  detail: SceneDetail;
+}
+
+const Part = memo(function PaintedPart({ part, idPrefix, detail }: PartProps) {
+  return <SvgTree nodes={paintParts([part], idPrefix, detail)} />;
 });
 
 interface SceneLayerViewProps {
   layer: SceneLayer;
+  detail: SceneDetail;
   rasterScale: number;
   dragPositions: DragPositions;
 }
@@ -21,14 +28,18 @@ interface SceneLayerViewProps {
 /** A layer's position, its canvas and each of its parts render only when they themselves change. */
 export const SceneLayerView = memo(function PositionedLayer({
   layer,
+  detail,
   rasterScale,
   dragPositions,
 }: SceneLayerViewProps) {
   const { key, parts, bounds, xMm, parallax } = layer;
   const idPrefix = useDefinitionPrefix();
   const paintedParts = useMemo(
-    () => parts.map((part, index) => <Part key={index} part={part} idPrefix={idPrefix} />),
-    [parts, idPrefix],
+    () =>
+      parts.map((part, index) => (
+        <Part key={index} part={part} idPrefix={idPrefix} detail={detail} />
+      )),
+    [parts, idPrefix, detail],
   );
   const canvas = useMemo(
     () => (

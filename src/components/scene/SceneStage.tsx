@@ -5,6 +5,7 @@ import type { DisplayUnit } from '../../domain/length';
 import type { Project } from '../../domain/project';
 import {
   buildSceneLayers,
+  chooseTargetDetail,
   cropLayer,
   describeItem,
   getDraggedValue,
@@ -31,6 +32,8 @@ export interface SceneContentProps {
   collection: CollectionRecords;
   displayUnit: DisplayUnit;
   focus: SceneFocus;
+  /** Whether a wide button floats over the bottom of the scene, where the length is labelled. */
+  isBottomCovered?: boolean;
   selectedItemId: string | null;
   onSelectItem(itemId: string | null): void;
   onMoveItem(itemId: string, xMm: number): void;
@@ -53,6 +56,7 @@ export function SceneStage(props: SceneContentProps & { viewport: Viewport }): R
       [project, collection, view],
     ),
   );
+  const targetDetail = chooseTargetDetail(layers);
   const dragPositions = useSharedValue<Record<string, number>>({});
 
   const moveTarget = (itemId: string | null, valueMm: number): void =>
@@ -95,6 +99,7 @@ export function SceneStage(props: SceneContentProps & { viewport: Viewport }): R
           <SceneLayerView
             key={layer.key}
             layer={layer}
+            detail={hasTarget(layer) ? targetDetail : 'full'}
             rasterScale={rasterScale}
             dragPositions={dragPositions}
           />
@@ -114,6 +119,7 @@ export function SceneStage(props: SceneContentProps & { viewport: Viewport }): R
             collection={collection}
             displayUnit={displayUnit}
             focus={sinkDragProject && focus !== 'overview' ? 'sink' : focus}
+            isBottomCovered={props.isBottomCovered}
             camera={camera}
             viewport={viewport}
           />

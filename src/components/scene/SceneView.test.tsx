@@ -2,11 +2,14 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { Svg } from 'react-native-svg';
 import { createTestCollection } from '../../../dev/fixtures/collection';
 import { editTestProject } from '../../../dev/fixtures/project';
 import { createFurnishedProject } from '../../../dev/fixtures/scene';
 import * as layerModule from '../../domain/scene/layer';
+import { flattenSvgNodes } from '../../domain/svg';
 import { HapticsProvider } from '../HapticsProvider';
+import { SvgTree } from '../SvgTree';
 import { SceneView } from './SceneView';
 
 const collection = createTestCollection();
@@ -50,6 +53,12 @@ function renderScene(props: SceneProps = {}) {
     ...haptics,
     update: (changedProps: SceneProps) => screen.rerender(createElement(changedProps)),
   };
+}
+
+/** Counts each `Svg` and every node in it, definitions included. */
+function countSvgElements() {
+  const nodes = screen.UNSAFE_getAllByType(SvgTree.type).flatMap(tree => tree.props.nodes);
+  return screen.UNSAFE_getAllByType(Svg).length + flattenSvgNodes(nodes).length;
 }
 
 function getCenter(name: string) {
@@ -211,6 +220,23 @@ describe('dimensions', () => {
 });
 
 describe('rendering cost', () => {
+  it.each(['size', 'edge', 'sink', 'items', 'overview'] as const)(
+    'draws a furnished 3000 mm top with four sinks in at most 300 SVG elements in the %s focus',
+    focus => {
+      const project = editTestProject(
+        createFurnishedProject({}, ['cabinet-oak', 'mirror-halo', 'faucet-swan']),
+        [
+          { type: 'setLength', valueMm: 3000 },
+          { type: 'setSinkCount', count: 4 },
+        ],
+      );
+
+      renderScene({ project, focus });
+
+      expect(countSvgElements()).toBeLessThanOrEqual(300);
+    },
+  );
+
   it('repaints only the outlines of the top and the cabinet in a length edit', () => {
     const project = createFurnishedProject({ lengthMm: 1120, sinkLeftMm: 200 });
     const { update } = renderScene({ project, focus: 'size' });

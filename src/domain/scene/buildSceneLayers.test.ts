@@ -7,11 +7,11 @@ import {
 import { createFurnishedProject } from '../../../dev/fixtures/scene';
 import type { Project } from '../project';
 import { flattenSvgNodes } from '../svg';
+import { MISFIT_COLOR } from './bowls';
 import { getBottom } from './boxes';
 import { buildSceneLayers } from './buildSceneLayers';
 import { paintParts } from './layer';
 import { projectHeight, projectPoint, SURFACE_PARALLAX, TOP_HEIGHT_MM } from './projection';
-import { MISFIT_COLOR } from './sinks';
 
 const collection = createTestCollection();
 const VIEW = { x: -2000, y: -2200, width: 4000, height: 2600 };

@@ -10,8 +10,15 @@ export {
 export type { Camera, SceneFocus, Viewport } from './camera';
 export * from './dimensions';
 export * from './interaction';
-export { cropLayer, getParallaxScale, moveBoxWithLayer, paintParts } from './layer';
+export {
+  chooseTargetDetail,
+  cropLayer,
+  getParallaxScale,
+  moveBoxWithLayer,
+  paintParts,
+} from './layer';
 export type { SceneLayer, ScenePart } from './layer';
+export type { SceneDetail } from './painter';
 export type { Parallax } from './projection';
 export { buildInteriorModelPicture, buildScenePicture } from './pictures';
 export type { ScenePictureOptions } from './pictures';

@@ -33,6 +33,9 @@ export const FIXED_POSITION = { xMm: 0, parallax: null };
 /** What depends on a length only roughly takes it in these steps, so most edits leave it alone. */
 export const COARSE_STEP_MM = 200;
 
+/** A layer averages 25 elements at full detail, and a scene may have 300. */
+const MAX_FULL_DETAIL_LAYER_COUNT = 11;
+
 export function createPart<Input>(
   paint: (painter: Painter, input: Input) => SvgNode[],
   input: Input,
@@ -64,4 +67,10 @@ export function moveBoxWithLayer(box: ViewBox, layer: SceneLayer): ViewBox {
 export function cropLayer(layer: SceneLayer, view: ViewBox): SceneLayer {
   const reach = layer.parallax ? padBox({ ...view, x: view.x - layer.xMm }, view.width, 0) : view;
   return { ...layer, bounds: intersectBoxes(layer.bounds, reach) };
+}
+
+/** Returns the detail of the sinks and items among `croppedLayers`. An empty layer is not drawn. */
+export function chooseTargetDetail(croppedLayers: readonly SceneLayer[]): SceneDetail {
+  const drawnLayers = croppedLayers.filter(({ bounds }) => bounds.width > 0 && bounds.height > 0);
+  return drawnLayers.length > MAX_FULL_DETAIL_LAYER_COUNT ? 'compact' : 'full';
 }

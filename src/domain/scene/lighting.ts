@@ -19,7 +19,16 @@ export const BLACK_STEEL: Metal = { highlight: '#74777b', base: '#2b2c2e', shade
 export const CHROME: Metal = { highlight: '#ffffff', base: '#b9c0c5', shade: '#646c73' };
 
 /** The stops across a polished cylinder. */
-export function getMetalStops({ highlight, base, shade }: Metal): GradientStop[] {
+export function getMetalStops(
+  { highlight, base, shade }: Metal,
+  isCompact = false,
+): GradientStop[] {
+  if (isCompact) {
+    return [
+      [0.1, highlight],
+      [0.95, shade],
+    ];
+  }
   return [
     [0, base],
     [0.28, highlight],

@@ -1,8 +1,8 @@
 import { parseColorChannels } from '../color';
 import { createSvgNode, type SvgAttributes, type SvgNode, type SvgTag } from '../svg';
 
-/** `flat` is for a thumbnail that would otherwise exceed its element limit. */
-export type SceneDetail = 'flat' | 'thumbnail' | 'full';
+/** Where `thumbnail` or `full` would exceed its element limit, `flat` or `compact` replaces it. */
+export type SceneDetail = 'flat' | 'thumbnail' | 'compact' | 'full';
 export type GradientStop = readonly [offset: number, color: string, opacity?: number];
 /** A gradient runs from the top left of the shape's bounding box to this fraction of it. */
 type GradientDirection = readonly [x: number, y: number];
@@ -12,7 +12,10 @@ export const ACROSS: GradientDirection = [1, 0];
 
 /** Collects the definitions of one part. A name is shared by all the parts of a layer. */
 export interface Painter {
+  /** False in a thumbnail. */
   isDetailed: boolean;
+  /** True when small shapes must use fewer gradient stops and no clip path. */
+  isCompact: boolean;
   getUrl(name: string): string;
   /** Returns the definition's id. */
   define(name: string, tag: SvgTag, children: SvgNode[]): string;
@@ -47,7 +50,7 @@ export function runPainter(
   paint: (painter: Painter) => SvgNode[],
 ): SvgNode[] {
   const definitions = new Map<string, SvgNode>();
-  const isDetailed = detail === 'full';
+  const isDetailed = detail === 'full' || detail === 'compact';
   const getId = (name: string): string => `${idPrefix}-${name}`;
   const getUrl = (name: string): string => `url(#${getId(name)})`;
   const addDefinition = (
@@ -63,6 +66,7 @@ export function runPainter(
     addDefinition(name, 'linearGradient', { x1: 0, y1: 0, x2, y2 }, stops.map(createStopNode));
   const nodes = paint({
     isDetailed,
+    isCompact: detail === 'compact',
     getUrl,
     define(name, tag, children) {
       addDefinition(name, tag, {}, children);

@@ -8,11 +8,12 @@ import {
   getMetalStops,
   paintSoftShadow,
   paintTube,
+  SHADOW_COLOR,
   type Metal,
 } from '../lighting';
 import { ACROSS, type Painter } from '../painter';
 import { fillPath, formatEllipse, formatRoundedRectangle, strokePath } from '../paths';
-import { placeOnPlane, projectUprightBox, TOP_HEIGHT_MM } from '../projection';
+import { placeOnPlane, projectUprightBox, TOP_HEIGHT_MM, type ScenePoint } from '../projection';
 import type { ItemDrawing, ModelIdOf } from './types';
 
 /** How a faucet is fitted, which follows from the sink and the holes. */
@@ -135,21 +136,34 @@ function paintWallFaucet(painter: Painter, { modelId }: FaucetInput, fill: strin
   ];
 }
 
+/** The shadow is small enough for a flat ellipse to replace it in a compact drawing. */
+function paintShadow(
+  painter: Painter,
+  center: ScenePoint,
+  radiusX: number,
+  radiusY: number,
+  opacity: number,
+): SvgNode {
+  return painter.isCompact
+    ? fillPath(formatEllipse(...center, radiusX * 0.7, radiusY * 0.7), SHADOW_COLOR, opacity * 0.5)
+    : paintSoftShadow(painter, center, radiusX, radiusY, opacity);
+}
+
 function paintFaucet(painter: Painter, input: FaucetInput): SvgNode[] {
   const { isOnWall, zMm, riseMm, handleOffsetsMm } = input.fitting;
   const metal = METAL_BY_MODEL[input.modelId];
-  const fill = painter.defineLinear('metal', ACROSS, getMetalStops(metal));
+  const fill = painter.defineLinear('metal', ACROSS, getMetalStops(metal, painter.isCompact));
   if (isOnWall) {
     return [
       placeOnPlane(TOP_HEIGHT_MM + riseMm, zMm, [
-        ...painter.paintDetails(() => [paintSoftShadow(painter, [-14, 26], 110, 48, 0.22)]),
+        ...painter.paintDetails(() => [paintShadow(painter, [-14, 26], 110, 48, 0.22)]),
         ...paintWallFaucet(painter, input, fill),
       ]),
     ];
   }
   return [
     placeOnPlane(TOP_HEIGHT_MM, zMm, [
-      ...painter.paintDetails(() => [paintSoftShadow(painter, [24, 5], 62, 17, 0.36)]),
+      ...painter.paintDetails(() => [paintShadow(painter, [24, 5], 62, 17, 0.36)]),
       ...paintHandles(handleOffsetsMm, metal, fill),
       ...paintDeckFaucet(painter, input, fill),
     ]),
