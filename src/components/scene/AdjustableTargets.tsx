@@ -1,15 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { growBox, roundBoxOut, uniteBoxes } from '../../domain/boxes';
 import { formatLength, type DisplayUnit } from '../../domain/length';
 import type { Project } from '../../domain/project';
 import {
   describeItem,
-  growBox,
   hasTarget,
   mapBoxToViewport,
   moveBoxWithLayer,
-  roundBoxOut,
-  uniteBoxes,
   type Camera,
   type SceneLayer,
 } from '../../domain/scene';

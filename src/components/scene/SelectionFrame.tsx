@@ -2,14 +2,12 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { getBottom, getRight, padBox } from '../../domain/boxes';
 import { clampToRange } from '../../domain/range';
 import {
-  getBottom,
   getParallaxScale,
-  getRight,
   mapBoxToViewport,
   moveBoxWithLayer,
-  padBox,
   type Camera,
   type TargetLayer,
   type Viewport,

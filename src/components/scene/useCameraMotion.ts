@@ -8,13 +8,8 @@ import {
   type AnimatedStyle,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import {
-  getCameraView,
-  roundBoxOut,
-  uniteBoxes,
-  type Camera,
-  type Viewport,
-} from '../../domain/scene';
+import { roundBoxOut, uniteBoxes } from '../../domain/boxes';
+import { getCameraView, type Camera, type Viewport } from '../../domain/scene';
 import type { ViewBox } from '../../domain/svg';
 import { MOTION_DURATION_MS } from '../theme';
 

@@ -4,7 +4,7 @@ import { escapeMarkup, serializeSvg } from './serializeSvg';
 import { mapSvgNodes, prefixSvgIds } from './svgReferences';
 
 /** A page's picture ends this far above the paper's edge, so rounding cannot add a blank page. */
-const PAGE_HEIGHT_SLACK_PT = 6;
+const PAGE_HEIGHT_TOLERANCE_PT = 6;
 
 // WebKit prints 1.25 CSS pixels to a point and Chromium 1.33, so absolute units would be 7% off on
 // iOS. A picture that takes the page's full width is at true scale in both.
@@ -51,7 +51,7 @@ export function buildDocumentHtml(
       : createSvgNode('use', { ...node.attributes, href: `#image-${index}` });
   };
   const { widthPt, heightPt } = PAPERS[document.paperSize];
-  const viewBox = { x: 0, y: 0, width: widthPt, height: heightPt - PAGE_HEIGHT_SLACK_PT };
+  const viewBox = { x: 0, y: 0, width: widthPt, height: heightPt - PAGE_HEIGHT_TOLERANCE_PT };
   const sections = document.pages.map((page, index) => {
     const nodes = mapSvgNodes(prefixSvgIds(page, `page-${index}`), replaceImage);
     return `<section>${serializeSvg({ viewBox, nodes })}</section>`;

@@ -27,13 +27,13 @@ function layoutTextTable(
   columns: TableColumn[],
   style: DrawingStyle,
 ): SvgPicture {
-  const headingStyles = [
-    getHeadingStyle(style),
-    { size: style.fontSize, color: PRINT_COLORS.secondaryInk },
-  ] as const;
+  const titleStyle = getHeadingStyle(style);
+  const columnHeadingStyle = { size: style.fontSize, color: PRINT_COLORS.secondaryInk };
   return layoutTable(
     [
-      headings.map((text, index) => [{ text, style: headingStyles[index === 0 ? 0 : 1] }]),
+      headings.map((text, index) => [
+        { text, style: index === 0 ? titleStyle : columnHeadingStyle },
+      ]),
       ...rows.map(row => row.map(text => [{ text, style: getLabelStyle(style) }])),
     ],
     { columns, rowPadding: 1.25, ruleColor: PRINT_COLORS.rule },

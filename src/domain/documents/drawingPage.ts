@@ -1,3 +1,4 @@
+import { insetBox } from '../boxes';
 import type { Collection } from '../collection';
 import {
   assertProjectIsUnblocked,
@@ -15,7 +16,7 @@ import type { DisplayUnit } from '../length';
 import type { Project } from '../project';
 import { createSvgNode, type SvgPicture } from '../svg';
 import { layoutDrawingDetails } from './drawingDetails';
-import { getPrintableBox, insetBox, POINTS_PER_MM, PRINT_COLORS, type PrintPage } from './page';
+import { getPrintableBox, POINTS_PER_MM, PRINT_COLORS, type PrintPage } from './page';
 import { layoutTitleBlock, type TitleBlockOptions } from './titleBlock';
 
 export interface DrawingPageOptions extends TitleBlockOptions {

@@ -1,7 +1,7 @@
+import { getBottom, insetBox } from '../boxes';
 import type { Collection } from '../collection';
 import { formatDate, type DateInput } from '../dates';
 import {
-  getBottom,
   layoutLines,
   layoutParagraph,
   layoutTable,
@@ -9,7 +9,7 @@ import {
   stackPictures,
   type TableCell,
 } from '../drawing';
-import { formatSize, type DisplayUnit } from '../length';
+import type { DisplayUnit } from '../length';
 import { formatMoney } from '../money';
 import {
   calculateClientEstimate,
@@ -18,14 +18,13 @@ import {
   formatQuantity,
   type PricingSettings,
 } from '../pricing';
-import type { Project } from '../project';
+import { formatTopSize, type Project } from '../project';
 import { buildScenePicture } from '../scene';
 import type { PaperSize } from '../settings';
 import type { SvgPicture } from '../svg';
 import {
   formatPageNumber,
   getPrintableBox,
-  insetBox,
   placePicture,
   PRINT_COLORS,
   type PrintPage,
@@ -99,14 +98,14 @@ export function buildEstimatePage(options: EstimatePageOptions): PrintPage {
   const { project, collection, displayUnit, date, pageNumber, pageCount } = options;
   const area = insetBox(getPrintableBox(options.paperSize), 16);
   const right = area.x + area.width;
-  const size = formatSize([project.lengthMm, project.depthMm, project.thicknessMm], displayUnit);
+  const size = formatTopSize(project, displayUnit);
   const title = movePicture(
     layoutTitle(project.name, [`Vanity countertop · ${size} · ${formatDate(date)}`], area.width),
     area.x,
     area.y,
   );
   const footerY = area.y + area.height - 14;
-  const pictureY = getBottom(title) + 16;
+  const pictureY = getBottom(title.viewBox) + 16;
   const pictureBox = {
     x: area.x,
     y: pictureY,

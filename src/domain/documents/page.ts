@@ -1,3 +1,4 @@
+import { insetBox } from '../boxes';
 import type { DrawingPalette } from '../drawing';
 import type { PaperSize } from '../settings';
 import { createSvgNode, type SvgNode, type SvgPicture, type ViewBox } from '../svg';
@@ -33,10 +34,6 @@ export const PRINT_COLORS = {
   rule: '#D6CFC2',
   warning: '#8A4B08',
 } satisfies DrawingPalette & Record<string, string>;
-
-export function insetBox({ x, y, width, height }: ViewBox, inset: number): ViewBox {
-  return { x: x + inset, y: y + inset, width: width - 2 * inset, height: height - 2 * inset };
-}
 
 /** Returns the part of a page that every printer can print. */
 export function getPrintableBox(paperSize: PaperSize): ViewBox {

@@ -1,10 +1,10 @@
+import { getBottom } from '../boxes';
 import type { Shade } from '../collection';
 import { formatDate, type DateInput } from '../dates';
 import {
   COLUMN_GAP,
   createPicture,
   findFittingLayout,
-  getBottom,
   layoutLines,
   layoutParagraph,
   layoutTableRow,
@@ -38,7 +38,7 @@ const GAP_PT = 8;
 const SWATCH_HEIGHT_RANGE_PT = { min: 18, max: 60 };
 const SCALE_BAR_LENGTH_MM = 50;
 const SCALE_BAR_DIVISION_COUNT = 5;
-/** From the most to the least generous. */
+/** From the largest to the smallest. */
 const TABLE_DENSITIES = [
   { size: 8.5, rowPadding: 6 },
   { size: 8.5, rowPadding: 4 },
@@ -159,7 +159,7 @@ export function layoutTitleBlock(
     ...drawing.specification,
     { label: 'Quantity', value: String(options.quantity), metricValue: null },
   ];
-  const sharedHeight = footerY - box.y - getBottom(title) - 3 * GAP_PT;
+  const sharedHeight = footerY - box.y - getBottom(title.viewBox) - 3 * GAP_PT;
   const table = findFittingLayout(
     TABLE_DENSITIES,
     density => layoutSpecification(rows, width, density),

@@ -1,4 +1,5 @@
 import type { Collection, EdgeProfile, Shade } from '../collection';
+import { pluralizeNoun } from '../count';
 import {
   buildCountertopGeometry,
   listParts,
@@ -23,7 +24,7 @@ export interface DrawingWarning {
   detail: string | null;
 }
 
-/** What a drawing says, before it is laid out for paper, for the screen or as a DXF. */
+/** The content of a drawing, before it is laid out for paper, for the screen or as a DXF. */
 export interface Drawing {
   projectName: string;
   displayUnit: DisplayUnit;
@@ -39,7 +40,7 @@ export interface Drawing {
 
 function listCenterRows(sinks: SinkGroupGeometry): CenterRow[] {
   const createRow = (name: string, xsMm: number[], yMm: number): CenterRow => ({
-    label: xsMm.length > 1 ? `${name}s` : name,
+    label: pluralizeNoun(name, xsMm.length),
     xsMm,
     yMm,
   });

@@ -1,3 +1,4 @@
+import { getBottom, getRight } from '../boxes';
 import { createSvgNode, type SvgNode, type SvgPicture, type ViewBox } from '../svg';
 import { listDimensionTexts } from './dimensionText';
 import { createPicture, layoutCenteredLines, layoutLines, mergePictures } from './layout';
@@ -10,7 +11,7 @@ export interface DimensionStop {
   positionMm: number;
   /** The across coordinate of the measured feature, where the extension line starts. */
   anchor: number;
-  /** Follows the value of the segment that ends at this stop, where there is room. */
+  /** Follows the value of the segment that ends at this stop, where it fits. */
   suffix?: string;
 }
 
@@ -92,11 +93,11 @@ function layoutChain(chain: DimensionChain, bounds: ViewBox, options: ViewOption
   const { fontSize, unitsPerMm } = options;
   const isHorizontal = side === 'top' || side === 'bottom';
   const direction = side === 'bottom' || side === 'right' ? 1 : -1;
-  const toPoint = (along: number, across: number): { x: number; y: number } =>
+  const createPoint = (along: number, across: number): { x: number; y: number } =>
     isHorizontal ? { x: along, y: across } : { x: across, y: along };
   const formatPolyline = (...points: [number, number][]): string =>
     `M${points
-      .map(point => toPoint(...point))
+      .map(point => createPoint(...point))
       .map(({ x, y }) => `${x} ${y}`)
       .join('L')}`;
 
@@ -104,12 +105,15 @@ function layoutChain(chain: DimensionChain, bounds: ViewBox, options: ViewOption
     const nextStop = stops[index + 1];
     return nextStop ? [measureSegment(stop, nextStop, options)] : [];
   });
-  const inlineHeight = Math.max(0, ...segments.map(item => (item.isInline ? item.labelHeight : 0)));
+  const inlineHeight = Math.max(
+    0,
+    ...segments.map(segment => (segment.isInline ? segment.labelHeight : 0)),
+  );
   const boundary = {
     top: bounds.y,
-    bottom: bounds.y + bounds.height,
+    bottom: getBottom(bounds),
     left: bounds.x,
-    right: bounds.x + bounds.width,
+    right: getRight(bounds),
   }[side];
   // An inline label stands above its line: towards the view below it, and away from it above.
   const line = boundary + direction * CHAIN_GAP_EM * fontSize + (direction > 0 ? inlineHeight : 0);
@@ -129,11 +133,11 @@ function layoutChain(chain: DimensionChain, bounds: ViewBox, options: ViewOption
       ? line - 0.5 - thickness / 2
       : leaderEnd + direction * (tick + thickness / 2);
     const label = layoutCenteredLines(segment.lines, getLabelStyle(options), {
-      ...toPoint(center, across),
+      ...createPoint(center, across),
       isRotated: (segment.isInline || isParallel) !== isHorizontal,
     });
-    const { x: x1, y: y1 } = toPoint(segment.start, line);
-    const { x: x2, y: y2 } = toPoint(segment.end, line);
+    const { x: x1, y: y1 } = createPoint(segment.start, line);
+    const { x: x2, y: y2 } = createPoint(segment.end, line);
     const nodes: SvgNode[] = [
       createSvgNode('line', { x1, y1, x2, y2, ...getLineAttributes('dimension', options) }),
       ...label.nodes,
@@ -155,7 +159,7 @@ function layoutChain(chain: DimensionChain, bounds: ViewBox, options: ViewOption
   });
   const { viewBox, nodes } = mergePictures([
     createPicture(
-      { ...toPoint(segments[0]?.start ?? 0, line + direction * tick), width: 0, height: 0 },
+      { ...createPoint(segments[0]?.start ?? 0, line + direction * tick), width: 0, height: 0 },
       [
         createSvgNode('path', {
           d: extensions.join(''),

@@ -2,9 +2,9 @@ import { formatLengthValue, type DisplayUnit } from '../length';
 
 /** `['1219']`, or in inches `['48"', '[1219]']`. Several lengths are joined as a size. */
 export function listDimensionTexts(lengthsMm: readonly number[], unit: DisplayUnit): string[] {
-  const formatIn = (textUnit: DisplayUnit): string =>
+  const formatInUnit = (textUnit: DisplayUnit): string =>
     lengthsMm.map(lengthMm => formatLengthValue(lengthMm, textUnit)).join(' × ');
-  return unit === 'mm' ? [formatIn('mm')] : [formatIn('in'), `[${formatIn('mm')}]`];
+  return unit === 'mm' ? [formatInUnit('mm')] : [formatInUnit('in'), `[${formatInUnit('mm')}]`];
 }
 
 /** `1219`, or in inches `48" [1219]`. */

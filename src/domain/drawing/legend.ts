@@ -1,14 +1,7 @@
+import { getBottom, getRight } from '../boxes';
 import type { CountertopGeometry } from '../geometry';
 import { createSvgNode, type SvgNode, type SvgPicture } from '../svg';
-import {
-  createPicture,
-  getBottom,
-  getRight,
-  layoutLines,
-  LINE_HEIGHT_EM,
-  mergePictures,
-  movePicture,
-} from './layout';
+import { createPicture, layoutLines, LINE_HEIGHT_EM, mergePictures, movePicture } from './layout';
 import { drawHatching, drawRectangle } from './shapes';
 import { getLineAttributes, type DrawingStyle, type LineKind } from './style';
 
@@ -57,10 +50,10 @@ export function buildLegend(
     const previous = placedEntries[placedEntries.length - 1];
     if (!previous) {
       placedEntries.push(entry);
-    } else if (getRight(previous) + gap + entry.viewBox.width <= maxWidth) {
-      placedEntries.push(movePicture(entry, getRight(previous) + gap, previous.viewBox.y));
+    } else if (getRight(previous.viewBox) + gap + entry.viewBox.width <= maxWidth) {
+      placedEntries.push(movePicture(entry, getRight(previous.viewBox) + gap, previous.viewBox.y));
     } else {
-      placedEntries.push(movePicture(entry, 0, getBottom(previous) + gap));
+      placedEntries.push(movePicture(entry, 0, getBottom(previous.viewBox) + gap));
     }
   }
   return mergePictures(placedEntries);

@@ -3,7 +3,7 @@ import { createSvgNode, type SvgNode, type SvgPicture, type ViewBox } from '../s
 import { createPicture, layoutCenteredLines } from './layout';
 import { getLabelStyle, getLineAttributes, type DrawingStyle, type ViewOptions } from './style';
 
-/** A view, and the notes for which it had no room. */
+/** A view, and the notes that did not fit in it. */
 export interface View {
   picture: SvgPicture;
   captions: string[];
@@ -45,7 +45,7 @@ export function drawWalls(
   });
 }
 
-/** Centres `lines` in `box` on a `backdrop` that hides other lines, or returns null without room. */
+/** Centres `lines` in `box` on a `backdrop` that hides other lines. Null when they do not fit. */
 export function placeNote(
   lines: readonly string[],
   box: ViewBox,

@@ -1,7 +1,14 @@
 import type { EdgeProfile } from '../collection';
+import { formatMultiple } from '../count';
 import type { CountertopGeometry, Outline, SinkGroupGeometry } from '../geometry';
 import { formatLength, formatLengthValue, formatSize, type DisplayUnit } from '../length';
-import { END_SIDES, MOUNT_LABELS, type ProjectRecords } from '../project';
+import {
+  describeShade,
+  describeSink,
+  END_SIDES,
+  formatTopSize,
+  type ProjectRecords,
+} from '../project';
 import { getEdgeRadius } from './edgeSection';
 
 export interface SpecificationRow {
@@ -60,10 +67,7 @@ function listSinkEntries(sinks: SinkGroupGeometry, unit: DisplayUnit): Entry[] {
     `${first} ${formatLengthValue(firstMm, unit)}, ${second} ${formatLength(secondMm, unit)}`;
   const [drainHole] = sinks.drainHoles;
   const entries: (Entry | null | undefined)[] = [
-    [
-      'Sink',
-      `${sinkCount > 1 ? `${sinkCount} × ` : ''}${model.name}, ${MOUNT_LABELS[sinks.mount].toLowerCase()}`,
-    ],
+    ['Sink', formatMultiple(sinkCount, describeSink(model, sinks.mount))],
     ['Sink size', formatSize([body.widthMm, body.depthMm], unit)],
     ['Offsets', formatPair('Left', sinks.leftOffsetMm, 'right', sinks.rightOffsetMm)],
     spacingMm === null ? null : ['Spacing', `${formatLength(spacingMm, unit)} centres`],
@@ -81,14 +85,14 @@ function listEntries(
   missingSinkText: string,
   unit: DisplayUnit,
 ): Entry[] {
-  const { lengthMm, depthMm, thicknessMm, upstands, sinkGroup } = geometry;
+  const { upstands, sinkGroup } = geometry;
   const [leftEnd, rightEnd] = END_SIDES.map(side =>
     geometry.wallSides.includes(side) ? 'wall' : 'free',
   );
   const upstandSides = upstands.map(upstand => upstand.side).join(', ');
   return [
-    ['Shade', shade ? `${shade.articleCode} ${shade.name}` : MISSING_RECORD_TEXT],
-    ['Size', formatSize([lengthMm, depthMm, thicknessMm], unit)],
+    ['Shade', shade ? describeShade(shade) : MISSING_RECORD_TEXT],
+    ['Size', formatTopSize(geometry, unit)],
     ['Edge', `${edgeProfile?.name ?? MISSING_RECORD_TEXT}: ${geometry.edgeSides.join(', ')}`],
     ['Ends', `Left ${leftEnd}, right ${rightEnd}`],
     [

@@ -25,20 +25,30 @@ export interface ViewOptions extends DrawingStyle {
 
 export type LineKind = 'outline' | 'finishedEdge' | 'dimension' | 'extension' | 'hidden' | 'center';
 
+interface LineStyle {
+  color: keyof DrawingPalette;
+  widthEm: number;
+  dashes?: string;
+}
+
 /** Kinds differ in weight and dashes, so that a black and white print keeps them apart. */
+const LINE_STYLES: Record<LineKind, LineStyle> = {
+  outline: { color: 'ink', widthEm: 0.11 },
+  finishedEdge: { color: 'accent', widthEm: 0.3 },
+  dimension: { color: 'ink', widthEm: 0.065 },
+  extension: { color: 'secondaryInk', widthEm: 0.045 },
+  hidden: { color: 'ink', widthEm: 0.065, dashes: '4 2.5' },
+  center: { color: 'secondaryInk', widthEm: 0.05, dashes: '8 2 1.5 2' },
+};
+
 export function getLineAttributes(kind: LineKind, style: DrawingStyle): SvgAttributes {
-  const { ink, secondaryInk, accent } = style.palette;
-  const [stroke, widthEm, strokeDasharray] = (
-    {
-      outline: [ink, 0.11],
-      finishedEdge: [accent, 0.3],
-      dimension: [ink, 0.065],
-      extension: [secondaryInk, 0.045],
-      hidden: [ink, 0.065, '4 2.5'],
-      center: [secondaryInk, 0.05, '8 2 1.5 2'],
-    } satisfies Record<LineKind, [string, number, string?]>
-  )[kind];
-  return { fill: 'none', stroke, strokeWidth: widthEm * style.fontSize, strokeDasharray };
+  const { color, widthEm, dashes } = LINE_STYLES[kind];
+  return {
+    fill: 'none',
+    stroke: style.palette[color],
+    strokeWidth: widthEm * style.fontSize,
+    strokeDasharray: dashes,
+  };
 }
 
 export function getLabelStyle({ fontSize, palette }: DrawingStyle): TextStyle {

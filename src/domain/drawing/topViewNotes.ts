@@ -1,3 +1,4 @@
+import { formatMultiple, pluralizeNoun } from '../count';
 import type { CountertopGeometry, Hole, Outline, SinkGroupGeometry } from '../geometry';
 import { SHEET_THICKNESS_MM } from '../geometry';
 import { MOUNT_LABELS } from '../project';
@@ -7,7 +8,7 @@ import { measureTextWidth } from './layout';
 import { placeNote } from './shapes';
 import { getLabelStyle, type ViewOptions } from './style';
 
-/** A note inside the view where it has room, and otherwise a caption beneath the view. */
+/** A note inside the view where it fits, and otherwise a caption beneath the view. */
 export interface Note {
   pictures: SvgPicture[] | null;
   caption: string;
@@ -71,9 +72,11 @@ function createFaucetNote(
   const { displayUnit, unitsPerMm, fontSize, palette } = options;
   const backDistanceMm = depthMm - lastHole.yMm;
   const holeCount = sinks.faucetHoles.length;
-  const text =
-    `${holeCount > 1 ? `${holeCount} × ` : ''}Ø${formatDimension(lastHole.diameterMm, displayUnit)}, ` +
-    `${formatDimension(backDistanceMm, displayUnit)} from back`;
+  const holesText = formatMultiple(
+    holeCount,
+    `Ø${formatDimension(lastHole.diameterMm, displayUnit)}`,
+  );
+  const text = `${holesText}, ${formatDimension(backDistanceMm, displayUnit)} from back`;
   const x = (lastHole.xMm + lastHole.diameterMm / 2) * unitsPerMm + fontSize / 4;
   const freeWidth = (lengthMm - SHEET_THICKNESS_MM) * unitsPerMm - x - 1;
   const halfHeightMm = Math.min(
@@ -89,7 +92,7 @@ function createFaucetNote(
   const picture = placeNote([text], box, palette.stone, options);
   return {
     pictures: picture && [picture],
-    caption: `Faucet ${holeCount > 1 ? 'holes' : 'hole'}: ${text} edge to centre`,
+    caption: `Faucet ${pluralizeNoun('hole', holeCount)}: ${text} edge to centre`,
   };
 }
 

@@ -1,7 +1,7 @@
 import type Big from 'big.js';
 import type { CollectionRecords } from '../collection';
 import { formatLength, formatSize, type DisplayUnit } from '../length';
-import { findProjectRecords, MOUNT_LABELS, type Project } from '../project';
+import { describeShade, describeSink, findProjectRecords, type Project } from '../project';
 import { formatDecimal } from '../settings/decimalText';
 import type { ChargeKind } from './charges';
 
@@ -31,13 +31,13 @@ export function describeCharge(
   const { shade, edgeProfile, sinkModel } = findProjectRecords(project, collection);
   switch (kind) {
     case 'shade':
-      return shade ? `${shade.articleCode} ${shade.name}` : '';
+      return shade ? describeShade(shade) : '';
     case 'edge':
       return edgeProfile ? `${edgeProfile.name}: ${project.edgeSides.join(', ')}` : '';
     case 'upstand':
       return `${formatLength(project.upstandHeightMm, unit)}: ${project.upstandSides.join(', ')}`;
     case 'sink':
-      return sinkModel ? `${sinkModel.name}, ${MOUNT_LABELS[project.sinkMount].toLowerCase()}` : '';
+      return sinkModel ? describeSink(sinkModel, project.sinkMount) : '';
     case 'cutout':
       return sinkModel ? formatSize([sinkModel.cutoutWidthMm, sinkModel.cutoutDepthMm], unit) : '';
   }

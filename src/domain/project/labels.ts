@@ -1,5 +1,6 @@
-import type { SinkMount } from '../collection';
-import type { EdgeSide, FaucetHolePattern, ItemKind, UpstandSide } from './schema';
+import type { Shade, SinkModel, SinkMount } from '../collection';
+import { formatSize, type DisplayUnit } from '../length';
+import type { EdgeSide, FaucetHolePattern, ItemKind, Project, UpstandSide } from './schema';
 
 export const MOUNT_LABELS: Record<SinkMount, string> = { under: 'Undermount', vessel: 'Vessel' };
 
@@ -23,3 +24,21 @@ export const ITEM_KIND_LABELS: Record<ItemKind, string> = {
   cabinet: 'Cabinet',
   shelf: 'Shelf',
 };
+
+/** `1200 × 500 × 20 mm` */
+export function formatTopSize(
+  { lengthMm, depthMm, thicknessMm }: Pick<Project, 'lengthMm' | 'depthMm' | 'thicknessMm'>,
+  unit: DisplayUnit,
+): string {
+  return formatSize([lengthMm, depthMm, thicknessMm], unit);
+}
+
+/** `AC-101 Alpine White` */
+export function describeShade(shade: Shade): string {
+  return `${shade.articleCode} ${shade.name}`;
+}
+
+/** `Linea 50, undermount` */
+export function describeSink(model: SinkModel, mount: SinkMount): string {
+  return `${model.name}, ${MOUNT_LABELS[mount].toLowerCase()}`;
+}

@@ -1,7 +1,9 @@
 import type { ItemKind } from '../project';
 
+export type ModelIdOf<Kind extends ItemKind> = Extract<InteriorModelId, `${Kind}-${string}`>;
+
 interface ModelOfKind<Kind extends ItemKind> {
-  id: Extract<InteriorModelId, `${Kind}-${string}`>;
+  id: ModelIdOf<Kind>;
   kind: Kind;
   name: string;
   widthMm: number;

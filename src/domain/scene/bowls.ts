@@ -1,6 +1,6 @@
+import { createBox } from '../boxes';
 import { SHEET_THICKNESS_MM, type Outline } from '../geometry';
 import { createSvgNode, type SvgNode, type ViewBox } from '../svg';
-import { createBox } from './boxes';
 import { buildConvexHull } from './convexHull';
 import { CHROME, paintSoftShadow, SHADOW_COLOR, WHITE } from './lighting';
 import { DOWN, type Painter } from './painter';

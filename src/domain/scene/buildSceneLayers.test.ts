@@ -5,10 +5,10 @@ import {
   editTestProject,
 } from '../../../dev/fixtures/project';
 import { createFurnishedProject } from '../../../dev/fixtures/scene';
+import { getBottom } from '../boxes';
 import type { Project } from '../project';
 import { flattenSvgNodes } from '../svg';
 import { MISFIT_COLOR } from './bowls';
-import { getBottom } from './boxes';
 import { buildSceneLayers } from './buildSceneLayers';
 import { paintParts } from './layer';
 import { projectHeight, projectPoint, SURFACE_PARALLAX, TOP_HEIGHT_MM } from './projection';

@@ -14,8 +14,8 @@ import { buildSinkLayers } from './sinks';
 import { buildBracketLayer, buildShadowLayer, buildTrapLayer } from './supports';
 import { buildTopLayer } from './top';
 
-/** A top needs no brackets when cabinets carry this fraction of its length. */
-const CARRIED_FRACTION = 0.75;
+/** A top needs no brackets when cabinets support this fraction of its length. */
+const MIN_SUPPORTED_FRACTION = 0.75;
 
 /** Returns no layer for a model that this version of the app does not have. */
 function buildItemLayer(
@@ -46,7 +46,7 @@ function buildItemLayer(
   ];
 }
 
-function measureCarriedLength(project: Project, cabinets: PlacedItem[]): number {
+function measureSupportedLength(project: Project, cabinets: PlacedItem[]): number {
   return cabinets.reduce((sumMm, cabinet) => {
     const halfWidthMm = getItemWidth(project, cabinet) / 2;
     const outerMm = Math.min(project.lengthMm / 2, Math.abs(cabinet.xMm) + halfWidthMm);
@@ -76,16 +76,18 @@ export function buildSceneLayers(
   const cabinets = listItems('cabinet').sort(
     (first, second) => Math.abs(second.xMm) - Math.abs(first.xMm),
   );
-  const isCarried = measureCarriedLength(project, cabinets) >= lengthMm * CARRIED_FRACTION;
+  const isSupported =
+    measureSupportedLength(project, cabinets) >= lengthMm * MIN_SUPPORTED_FRACTION;
+  // Adding 0 turns -0 into 0.
   const sinkCentersMm =
     geometry.sinkGroup?.centerXsMm.map(xMm => Math.trunc(xMm - lengthMm / 2) + 0) ?? [];
   const sinks = buildSinkLayers(geometry, sinkCentersMm);
-  const trapCentersMm = isCarried || !geometry.sinkGroup?.fits ? [] : sinkCentersMm;
+  const trapCentersMm = isSupported || !geometry.sinkGroup?.fits ? [] : sinkCentersMm;
   const topShadow = { widthMm: lengthMm, bottomMm: TOP_HEIGHT_MM - thicknessMm, depthMm };
 
   return [
     buildRoomLayer({ wallFinishId, floorFinishId, view }),
-    ...(isCarried ? [] : [buildShadowLayer('shadow-top', 0, topShadow)]),
+    ...(isSupported ? [] : [buildShadowLayer('shadow-top', 0, topShadow)]),
     ...cabinets.map(cabinet =>
       buildShadowLayer(`shadow-${cabinet.id}`, cabinet.xMm, {
         widthMm: getItemWidth(project, cabinet),
@@ -95,7 +97,7 @@ export function buildSceneLayers(
     ),
     ...project.wallSides.map(side => buildSideWallLayer(project, side, view)),
     ...buildItemLayers([...listItems('mirror'), ...listItems('shelf')]),
-    ...(isCarried ? [] : [buildBracketLayer(geometry)]),
+    ...(isSupported ? [] : [buildBracketLayer(geometry)]),
     ...trapCentersMm.map((xMm, index) => buildTrapLayer(`trap-${index}`, xMm, depthMm)),
     ...buildItemLayers(cabinets),
     buildTopLayer(geometry, findProjectRecords(project, collection)),

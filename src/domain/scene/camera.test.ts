@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { createProjectArbitrary } from '../../../dev/fixtures/arbitraries';
 import { createTestCollection } from '../../../dev/fixtures/collection';
 import { createTestProject } from '../../../dev/fixtures/project';
-import { getBottom, getRight } from './boxes';
+import { getBottom, getRight } from '../boxes';
 import { BUTTON_ROW_HEIGHT, getFocusCamera, mapBoxToViewport, type SceneFocus } from './camera';
 import { getTopBox } from './top';
 

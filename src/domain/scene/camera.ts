@@ -1,8 +1,8 @@
+import { createBox, getBottom, getRight, roundUpToStep } from '../boxes';
 import { LENGTH_RANGE_MM, type EndSide, type Project } from '../project';
 import { findInteriorModel } from '../room/interiorModels';
 import { getItemWidth, getRoomBounds } from '../room/placement';
 import type { ViewBox } from '../svg';
-import { createBox, getBottom, getRight, roundUpToStep } from './boxes';
 import { getDepthScale, projectHeight, TOP_HEIGHT_MM } from './projection';
 
 export type SceneFocus =

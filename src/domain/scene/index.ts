@@ -1,4 +1,3 @@
-export * from './boxes';
 export { buildSceneLayers } from './buildSceneLayers';
 export {
   BUTTON_ROW_HEIGHT,

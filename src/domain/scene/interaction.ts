@@ -1,3 +1,4 @@
+import { containsPoint, growBox } from '../boxes';
 import { findRecord, type CollectionRecords } from '../collection';
 import { applyProjectEdit, getSinkAnchors } from '../edits';
 import {
@@ -9,7 +10,6 @@ import {
 import { roundIntoRange, type Range } from '../range';
 import { findInteriorModel } from '../room/interiorModels';
 import { getItemRange } from '../room/placement';
-import { containsPoint, growBox } from './boxes';
 import { moveBoxWithLayer, type SceneLayer, type SceneTarget } from './layer';
 import type { ScenePoint } from './projection';
 
@@ -66,7 +66,7 @@ export function getDragTrack(
     : null;
 }
 
-/** Returns the value after a drag of `distanceMm`: the nearest snap in reach, and within range. */
+/** Returns the value after a drag of `distanceMm`, snapped to the nearest point and clamped. */
 export function getDraggedValue(
   { startMm, range, snapsMm }: DragTrack,
   distanceMm: number,

@@ -1,5 +1,5 @@
+import { intersectBoxes, padBox } from '../boxes';
 import type { SvgNode, ViewBox } from '../svg';
-import { intersectBoxes, padBox } from './boxes';
 import { runPainter, type Painter, type SceneDetail } from './painter';
 import type { Parallax } from './projection';
 
@@ -65,8 +65,10 @@ export function moveBoxWithLayer(box: ViewBox, layer: SceneLayer): ViewBox {
 
 /** Limits the layer's bounds to what `view` shows, or what a drag across `view` can bring into it. */
 export function cropLayer(layer: SceneLayer, view: ViewBox): SceneLayer {
-  const reach = layer.parallax ? padBox({ ...view, x: view.x - layer.xMm }, view.width, 0) : view;
-  return { ...layer, bounds: intersectBoxes(layer.bounds, reach) };
+  const draggableArea = layer.parallax
+    ? padBox({ ...view, x: view.x - layer.xMm }, view.width, 0)
+    : view;
+  return { ...layer, bounds: intersectBoxes(layer.bounds, draggableArea) };
 }
 
 /** Returns the detail of the sinks and items among `croppedLayers`. An empty layer is not drawn. */

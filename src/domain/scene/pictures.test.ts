@@ -7,12 +7,12 @@ import {
 } from '../../../dev/fixtures/collection';
 import { createTestProject, editTestProject } from '../../../dev/fixtures/project';
 import { createFurnishedProject } from '../../../dev/fixtures/scene';
+import { intersectBoxes } from '../boxes';
 import { edgeProfileSchema } from '../collection';
 import { MAX_PLACED_ITEM_COUNT, type Project } from '../project';
 import { INTERIOR_MODELS } from '../room/interiorModels';
 import { flattenSvgNodes, type SvgPicture } from '../svg';
 import { createProjectFromTemplate, PROJECT_TEMPLATES } from '../templates';
-import { intersectBoxes } from './boxes';
 import { buildInteriorModelPicture, buildScenePicture, type ScenePictureOptions } from './pictures';
 import { UNKNOWN_SHADE_COLOR } from './top';
 

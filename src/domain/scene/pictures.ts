@@ -1,3 +1,4 @@
+import { growBox, intersectBoxes, padBox, roundBoxOut } from '../boxes';
 import type { CollectionRecords } from '../collection';
 import type { Project } from '../project';
 import type { InteriorModel } from '../room/interiorModels';
@@ -8,7 +9,6 @@ import {
   type SvgPicture,
   type ViewBox,
 } from '../svg';
-import { growBox, intersectBoxes, padBox, roundBoxOut } from './boxes';
 import { buildSceneLayers } from './buildSceneLayers';
 import {
   fitCamera,
@@ -26,14 +26,14 @@ import type { Parallax } from './projection';
 const MAX_THUMBNAIL_ELEMENT_COUNT = 60;
 const FLOOR_DEPTH_BY_DETAIL = { thumbnail: 90, full: 200 };
 /** A thumbnail is the first of these that keeps to the limit. */
-const THUMBNAIL_ATTEMPTS: { detail: SceneDetail; omittedKeyPattern?: RegExp }[] = [
-  { detail: 'thumbnail' },
-  { detail: 'thumbnail', omittedKeyPattern: /^(trap|shadow)/ },
-  { detail: 'flat', omittedKeyPattern: /^(trap|shadow)/ },
-  { detail: 'flat', omittedKeyPattern: /^(trap|shadow|shelf)/ },
-  { detail: 'flat', omittedKeyPattern: /^(trap|shadow|shelf|faucet)/ },
-  { detail: 'flat', omittedKeyPattern: /^(trap|shadow|shelf|faucet|mirror)/ },
-  { detail: 'flat', omittedKeyPattern: /^(trap|shadow|shelf|faucet|mirror|cabinet)/ },
+const THUMBNAIL_ATTEMPTS: { detail: SceneDetail; omittedKinds: string[] }[] = [
+  { detail: 'thumbnail', omittedKinds: [] },
+  { detail: 'thumbnail', omittedKinds: ['trap', 'shadow'] },
+  { detail: 'flat', omittedKinds: ['trap', 'shadow'] },
+  { detail: 'flat', omittedKinds: ['trap', 'shadow', 'shelf'] },
+  { detail: 'flat', omittedKinds: ['trap', 'shadow', 'shelf', 'faucet'] },
+  { detail: 'flat', omittedKinds: ['trap', 'shadow', 'shelf', 'faucet', 'mirror'] },
+  { detail: 'flat', omittedKinds: ['trap', 'shadow', 'shelf', 'faucet', 'mirror', 'cabinet'] },
 ];
 
 export interface ScenePictureOptions {
@@ -54,32 +54,37 @@ function hashText(text: string): string {
   return hash.toString(36);
 }
 
-function formatMove(distanceMm: number, { scale, shear }: Parallax): string {
+/** A key starts with its layer's kind: `mirror-2`. */
+function getLayerKind({ key }: SceneLayer): string {
+  return key.split('-')[0]!;
+}
+
+function formatMoveTransform(distanceMm: number, { scale, shear }: Parallax): string {
   return `matrix(1 0 ${(distanceMm * shear).toFixed(4)} 1 ${(distanceMm * scale).toFixed(1)} 0)`;
 }
 
 /** A layer that looks like an earlier one, as a second sink does, is a `use` of that one. */
 function paintLayers(layers: SceneLayer[], idPrefix: string, detail: SceneDetail): SvgNode[] {
-  const signatures = layers.map(({ key, parts }) => JSON.stringify([key.split('-')[0], parts]));
+  const signatures = layers.map(layer => JSON.stringify([getLayerKind(layer), layer.parts]));
   return layers.flatMap(({ parts, xMm, parallax }, index) => {
     const firstIndex = signatures.indexOf(signatures[index]!);
     const id = `${idPrefix}-${firstIndex}`;
     if (parallax && firstIndex < index) {
-      const transform = formatMove(xMm - layers[firstIndex]!.xMm, parallax);
+      const transform = formatMoveTransform(xMm - layers[firstIndex]!.xMm, parallax);
       return [createSvgNode('use', { href: `#${id}`, transform })];
     }
     const nodes = paintParts(parts, id, detail);
     const isRepeated = signatures.lastIndexOf(signatures[index]!) > index;
     return parallax && (xMm !== 0 || isRepeated)
-      ? [createSvgNode('g', { id, transform: formatMove(xMm, parallax) }, nodes)]
+      ? [createSvgNode('g', { id, transform: formatMoveTransform(xMm, parallax) }, nodes)]
       : nodes;
   });
 }
 
 function paintThumbnail(layers: SceneLayer[], idPrefix: string): SvgNode[] {
   let nodes: SvgNode[] = [];
-  for (const { detail, omittedKeyPattern } of THUMBNAIL_ATTEMPTS) {
-    const shownLayers = layers.filter(layer => !omittedKeyPattern?.test(layer.key));
+  for (const { detail, omittedKinds } of THUMBNAIL_ATTEMPTS) {
+    const shownLayers = layers.filter(layer => !omittedKinds.includes(getLayerKind(layer)));
     nodes = paintLayers(shownLayers, idPrefix, detail);
     if (flattenSvgNodes(nodes).length <= MAX_THUMBNAIL_ELEMENT_COUNT) {
       break;

@@ -1,6 +1,6 @@
+import { createBox, getBottom, getRight } from '../boxes';
 import { getFinish, type Finish } from '../room/finishes';
 import type { SvgNode, ViewBox } from '../svg';
-import { createBox, getBottom, getRight } from './boxes';
 import { createPart, FIXED_POSITION, type SceneLayer } from './layer';
 import { SHADOW_COLOR } from './lighting';
 import { DOWN, type Painter } from './painter';
@@ -13,7 +13,7 @@ import {
   strokePath,
 } from './paths';
 import { getFloorDepthAt, projectPoint, type RoomPoint } from './projection';
-import { getTileEnlargement, listTileRows, paintTiles } from './tiles';
+import { getTileEnlargement, listCellStarts, listTileRows, paintTiles } from './tiles';
 
 const FLOOR_FORESHORTENING = 0.8;
 const WALL_SHADE_HEIGHT_MM = 950;
@@ -64,14 +64,14 @@ function paintFloorJoints(finish: Finish, floor: ViewBox): SvgNode[] {
   const { across, along } = finish.jointSpacingMm;
   const xRange = { min: Math.min(0, floor.x), max: Math.max(0, getRight(floor)) };
   const zRange = { min: 0, max: getFloorDepthAt(getBottom(floor)) };
-  const joints = listTileRows(zRange, along, -along / 2).flatMap(({ y: zMm }, rowIndex) => {
+  const joints = listCellStarts(zRange, along, -along / 2).flatMap((zMm, rowIndex) => {
     const frontZMm = Math.min(zMm + along, zRange.max + 1);
     const originXMm = across !== along && rowIndex % 2 === 1 ? 0 : across / 2;
     const rowJoint: RoomPoint[] = [
       [xRange.min, 0, frontZMm],
       [xRange.max, 0, frontZMm],
     ];
-    const tileJoints = listTileRows(xRange, across, originXMm).map(({ y: xMm }): RoomPoint[] => [
+    const tileJoints = listCellStarts(xRange, across, originXMm).map((xMm): RoomPoint[] => [
       [xMm, 0, Math.max(0, zMm)],
       [xMm, 0, frontZMm],
     ]);

@@ -1,15 +1,15 @@
+import { createBox, getBottom, getRight, intersectBoxes } from '../boxes';
 import type { EndSide, Project } from '../project';
 import { getFinish, type Finish } from '../room/finishes';
 import { getRoomBounds } from '../room/placement';
 import { createSvgNode, type SvgNode, type ViewBox } from '../svg';
-import { createBox, getBottom, getRight, intersectBoxes } from './boxes';
 import { createPart, FIXED_POSITION, type SceneLayer } from './layer';
 import { createLightStop, SHADOW_COLOR, WHITE } from './lighting';
 import { ACROSS, DOWN, type Painter } from './painter';
 import { fillPath, formatBox, formatPolygon, formatRectangle, strokePath } from './paths';
 import { getDepthScale, projectHeight } from './projection';
 import { paintFinish } from './room';
-import { createImageNode, listTileRows } from './tiles';
+import { createImageNode, listCellStarts } from './tiles';
 
 /** A side wall ends this far in front of the top, and there turns to face the viewer. */
 const WALL_PROJECTION_MM = 110;
@@ -30,7 +30,7 @@ function paintRecedingTexture(finish: Finish, { xMm, depthMm, view }: SideWallIn
   }
   const scaleX = (xMm * (getDepthScale(depthMm) - 1)) / depthMm;
   const yRange = { min: view.y - BAND_HEIGHT_MM, max: Math.min(0, getBottom(view)) };
-  return listTileRows(yRange, BAND_HEIGHT_MM, 0).map(({ y }) => {
+  return listCellStarts(yRange, BAND_HEIGHT_MM, 0).map(y => {
     const slope = (projectHeight(-y, depthMm) - y) / depthMm;
     const image = createImageNode(textureUrl, 0, textureSizeMm, { y: 0, height: textureSizeMm });
     const transform = `matrix(${scaleX.toFixed(4)} ${slope.toFixed(4)} 0 1 ${xMm} ${y})`;

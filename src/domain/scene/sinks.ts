@@ -1,3 +1,4 @@
+import { padBox, uniteBoxes } from '../boxes';
 import {
   FAUCET_HOLE_DIAMETER_MM,
   type CountertopGeometry,
@@ -5,7 +6,6 @@ import {
 } from '../geometry';
 import { createSvgNode, type SvgNode } from '../svg';
 import { getRingBox, paintMisfit, paintUndermount, paintVessel, type Bowl } from './bowls';
-import { padBox, uniteBoxes } from './boxes';
 import { createPart, type SceneLayer } from './layer';
 import { WHITE } from './lighting';
 import type { Painter } from './painter';

@@ -1,6 +1,6 @@
+import { createBox, padBox, roundUpToStep } from '../boxes';
 import type { CountertopGeometry } from '../geometry';
 import type { SvgNode } from '../svg';
-import { createBox, padBox, roundUpToStep } from './boxes';
 import { COARSE_STEP_MM, createPart, FIXED_POSITION, type SceneLayer } from './layer';
 import { BLACK_STEEL, CHROME, getMetalStops, paintSoftShadow, SHADOW_COLOR } from './lighting';
 import { ACROSS, type Painter } from './painter';
@@ -104,7 +104,7 @@ function paintBrackets(_painter: Painter, { lengthMm, depthMm }: BracketInput): 
   ];
 }
 
-/** The steel brackets that carry a top without a cabinet. */
+/** The steel brackets that support a top without a cabinet. */
 export function buildBracketLayer({ lengthMm, depthMm }: CountertopGeometry): SceneLayer {
   const halfWidth = (roundUpToStep(lengthMm, COARSE_STEP_MM) / 2) * getDepthScale(depthMm);
   return {

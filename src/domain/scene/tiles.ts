@@ -12,14 +12,16 @@ interface TileRow {
   height: number;
 }
 
-/** Lists the rows of a grid through `originY` that cover `range`. */
+/** Lists where each cell starts, for the cells of a grid through `origin` that cover `range`. */
+export function listCellStarts(range: Range, cellSize: number, origin: number): number[] {
+  const firstIndex = Math.floor((range.min - origin) / cellSize);
+  const length =
+    range.max > range.min ? Math.ceil((range.max - origin) / cellSize) - firstIndex : 0;
+  return Array.from({ length }, (_, index) => origin + (firstIndex + index) * cellSize);
+}
+
 export function listTileRows(range: Range, height: number, originY: number): TileRow[] {
-  const firstIndex = Math.floor((range.min - originY) / height);
-  const length = range.max > range.min ? Math.ceil((range.max - originY) / height) - firstIndex : 0;
-  return Array.from({ length }, (_, index) => ({
-    y: originY + (firstIndex + index) * height,
-    height,
-  }));
+  return listCellStarts(range, height, originY).map(y => ({ y, height }));
 }
 
 /** A thumbnail enlarges a texture to stay within its element limit. */
@@ -51,7 +53,7 @@ interface TileGrid {
 /** Covers `xRange` in each row. A large grid defines its first row once and repeats that. */
 export function paintTiles(painter: Painter, grid: TileGrid): SvgNode[] {
   const { name, href, xRange, tileWidth, originX, rows } = grid;
-  const columnXs = listTileRows(xRange, tileWidth, originX).map(column => column.y);
+  const columnXs = listCellStarts(xRange, tileWidth, originX);
   const paintRow = (row: TileRow): SvgNode[] =>
     columnXs.map(x => createImageNode(href, x, tileWidth, row));
   if (columnXs.length * rows.length <= columnXs.length + rows.length + 2) {

@@ -1,8 +1,8 @@
+import { createBox, getRight, padBox, roundUpToStep } from '../boxes';
 import type { Shade } from '../collection';
 import { SHEET_THICKNESS_MM, type CountertopGeometry } from '../geometry';
 import type { EndSide, ProjectRecords } from '../project';
 import { createSvgNode, type SvgNode, type ViewBox } from '../svg';
-import { createBox, getRight, padBox, roundUpToStep } from './boxes';
 import { hasCrease, SQUARE_EDGE } from './edgeFacets';
 import { COARSE_STEP_MM, createPart, FIXED_POSITION, type SceneLayer } from './layer';
 import { SHADOW_COLOR, WHITE } from './lighting';
@@ -170,7 +170,7 @@ export function buildTopLayer(
   };
   const shape: TopShape = { section, lengthMm, edgeSides };
   const coveredLengthMm = roundUpToStep(lengthMm, COARSE_STEP_MM);
-  const getReach = (side: EndSide): number =>
+  const getSurfaceExtent = (side: EndSide): number =>
     section.upstandSides.includes(side) ? lengthMm / 2 - SHEET_THICKNESS_MM : coveredLengthMm / 2;
   return {
     ...FIXED_POSITION,
@@ -182,8 +182,8 @@ export function buildTopLayer(
         section,
         shade,
         coveredLengthMm,
-        leftMm: -getReach('left'),
-        rightMm: getReach('right'),
+        leftMm: -getSurfaceExtent('left'),
+        rightMm: getSurfaceExtent('right'),
       }),
       // Only a crease shows where the front edge meets an end.
       createPart(

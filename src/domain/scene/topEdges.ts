@@ -48,9 +48,9 @@ export function paintFinishedEnds(painter: Painter, shape: TopShape): SvgNode[] 
   const facets = listEdgeFacets(edge, thicknessMm);
   const corner = listCornerPoints(shape, facets, sides[0]!);
   const backZMm = upstandSides.includes('back') ? SHEET_THICKNESS_MM : 0;
-  const mitre = corner.slice(0, findLastVisibleIndex(corner) + 1);
-  const back = mitre.map(([xMm, heightMm]): RoomPoint => [xMm, heightMm, backZMm]).reverse();
-  const band = sides.map(side => formatFace(reflectPoints([...mitre, ...back], side))).join('');
+  const miter = corner.slice(0, findLastVisibleIndex(corner) + 1);
+  const back = miter.map(([xMm, heightMm]): RoomPoint => [xMm, heightMm, backZMm]).reverse();
+  const band = sides.map(side => formatFace(reflectPoints([...miter, ...back], side))).join('');
   const highlight = fillPath(band, WHITE, edge.shape === 'bullnose' ? 0.16 : 0.24);
   if (!hasCrease(edge)) {
     return [highlight];

@@ -1,5 +1,5 @@
 import { SHEET_THICKNESS_MM } from '../geometry';
-import { type EdgeSide, type EndSide, type UpstandSide } from '../project';
+import type { EdgeSide, EndSide, UpstandSide } from '../project';
 import type { SvgNode } from '../svg';
 import { listEdgeFacets, type EdgeFacet, type EdgeShape } from './edgeFacets';
 import { SHADOW_COLOR } from './lighting';

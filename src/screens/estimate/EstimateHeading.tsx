@@ -4,8 +4,8 @@ import { Swatch } from '../../components/Swatch';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
 import { findRecord, type CollectionRecords } from '../../domain/collection';
-import { formatSize, type DisplayUnit } from '../../domain/length';
-import type { Project } from '../../domain/project';
+import type { DisplayUnit } from '../../domain/length';
+import { formatTopSize, type Project } from '../../domain/project';
 
 interface EstimateHeadingProps {
   project: Project;
@@ -32,7 +32,7 @@ export function EstimateHeading({
           </Text>
         )}
         <Text variant="caption" tone="secondary">
-          {formatSize([project.lengthMm, project.depthMm, project.thicknessMm], displayUnit)}
+          {formatTopSize(project, displayUnit)}
         </Text>
       </View>
     </View>

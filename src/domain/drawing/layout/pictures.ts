@@ -1,14 +1,7 @@
+import { getBottom, uniteBoxes } from '../../boxes';
 import { createSvgNode, type SvgNode, type SvgPicture, type ViewBox } from '../../svg';
 
 // Layout composes `SvgPicture` values whose `viewBox` is the bounding box of their nodes.
-
-export function getRight({ viewBox }: SvgPicture): number {
-  return viewBox.x + viewBox.width;
-}
-
-export function getBottom({ viewBox }: SvgPicture): number {
-  return viewBox.y + viewBox.height;
-}
 
 export function createPicture(viewBox: ViewBox, nodes: SvgNode[] = []): SvgPicture {
   return { viewBox, nodes };
@@ -16,11 +9,10 @@ export function createPicture(viewBox: ViewBox, nodes: SvgNode[] = []): SvgPictu
 
 /** Draws `pictures`, which must not be empty, over each other where they are. */
 export function mergePictures(pictures: readonly SvgPicture[]): SvgPicture {
-  const x = Math.min(...pictures.map(picture => picture.viewBox.x));
-  const y = Math.min(...pictures.map(picture => picture.viewBox.y));
-  const width = Math.max(...pictures.map(getRight)) - x;
-  const height = Math.max(...pictures.map(getBottom)) - y;
-  return { viewBox: { x, y, width, height }, nodes: pictures.flatMap(picture => picture.nodes) };
+  return {
+    viewBox: uniteBoxes(pictures.map(picture => picture.viewBox)),
+    nodes: pictures.flatMap(picture => picture.nodes),
+  };
 }
 
 export function translatePicture(picture: SvgPicture, deltaX: number, deltaY: number): SvgPicture {
@@ -42,7 +34,7 @@ export function stackPictures(pictures: readonly SvgPicture[], gap: number): Svg
   return mergePictures(
     pictures.map(picture => {
       const movedPicture = movePicture(picture, picture.viewBox.x, y);
-      y = getBottom(movedPicture) + gap;
+      y = getBottom(movedPicture.viewBox) + gap;
       return movedPicture;
     }),
   );

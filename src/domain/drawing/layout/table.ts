@@ -1,5 +1,6 @@
+import { getBottom } from '../../boxes';
 import { createSvgNode, type SvgPicture } from '../../svg';
-import { createPicture, getBottom, mergePictures, stackPictures } from './pictures';
+import { createPicture, mergePictures, stackPictures } from './pictures';
 import { layoutParagraph } from './text';
 import type { TextStyle } from './textMetrics';
 
@@ -35,6 +36,24 @@ function layoutCell(cell: TableCell, { width, align }: TableColumn, left: number
   return stackPictures([createPicture({ x: left, y: 0, width, height: 0 }), ...paragraphs], 0);
 }
 
+/** Pads `content`, which starts at y = 0, and draws a rule beneath it. */
+export function addRowRule(
+  content: SvgPicture,
+  width: number,
+  { rowPadding, ruleColor }: Omit<TableFormat, 'columns'>,
+): SvgPicture {
+  const ruleY = getBottom(content.viewBox) + rowPadding;
+  const rule = createSvgNode('path', {
+    d: `M0 ${ruleY}H${width}`,
+    stroke: ruleColor,
+    strokeWidth: 0.5,
+  });
+  return createPicture({ x: 0, y: -rowPadding, width, height: ruleY + rowPadding }, [
+    ...content.nodes,
+    rule,
+  ]);
+}
+
 /** Lays out one row with a rule beneath it, from x = 0. Its height follows its wrapped text. */
 export function layoutTableRow(cells: readonly TableCell[], format: TableFormat): SvgPicture {
   let width = 0;
@@ -45,16 +64,7 @@ export function layoutTableRow(cells: readonly TableCell[], format: TableFormat)
       return picture;
     }),
   );
-  const ruleY = getBottom(content) + format.rowPadding;
-  const rule = createSvgNode('path', {
-    d: `M0 ${ruleY}H${width}`,
-    stroke: format.ruleColor,
-    strokeWidth: 0.5,
-  });
-  return createPicture({ x: 0, y: -format.rowPadding, width, height: ruleY + format.rowPadding }, [
-    ...content.nodes,
-    rule,
-  ]);
+  return addRowRule(content, width, format);
 }
 
 export function layoutTable(rows: readonly TableCell[][], format: TableFormat): SvgPicture {

@@ -1,8 +1,8 @@
+import { insetBox } from '../../boxes';
 import {
   buildDrawingPage,
   formatPageNumber,
   getPrintableBox,
-  insetBox,
   type PrintDocument,
   type PrintPage,
 } from '../../documents';

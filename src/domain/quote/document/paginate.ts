@@ -16,15 +16,15 @@ export function paginateSections(sections: readonly Section[], area: ViewBox): S
   const pages = [page];
   let y = area.y;
   for (const { header, rows } of sections) {
-    const withHeader = (row: SvgPicture): SvgPicture[] => (header ? [header, row] : [row]);
+    const prependHeader = (row: SvgPicture): SvgPicture[] => (header ? [header, row] : [row]);
     for (const [index, row] of rows.entries()) {
-      let pictures = index === 0 ? withHeader(row) : [row];
+      let pictures = index === 0 ? prependHeader(row) : [row];
       const height = pictures.reduce((sum, picture) => sum + picture.viewBox.height, 0);
       if (page.length > 0 && y + height > area.y + area.height) {
         page = [];
         pages.push(page);
         y = area.y;
-        pictures = withHeader(row);
+        pictures = prependHeader(row);
       }
       for (const picture of pictures) {
         page.push(movePicture(picture, area.x + picture.viewBox.x, y));

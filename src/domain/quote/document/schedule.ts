@@ -1,19 +1,19 @@
+import { formatMultiple } from '../../count';
 import { placePicture, PRINT_COLORS } from '../../documents';
 import {
+  addRowRule,
   COLUMN_GAP,
-  createPicture,
   layoutTableRow,
   measureTextWidth,
   mergePictures,
   type TableCell,
   type TableColumn,
 } from '../../drawing';
-import { formatSize } from '../../length';
 import { formatMoney, type DecimalValue } from '../../money';
 import { describeCharge, type ChargeKind } from '../../pricing';
-import { getBuiltUpstandSides, getDiscontinuedMessages } from '../../project';
+import { formatTopSize, getBuiltUpstandSides, getDiscontinuedMessages } from '../../project';
 import { buildScenePicture } from '../../scene';
-import { createSvgNode, type SvgPicture } from '../../svg';
+import type { SvgPicture } from '../../svg';
 import type { IssuedLine, QuoteContent } from '../schema';
 import { listServiceAmounts } from '../totals';
 import type { Section } from './paginate';
@@ -46,30 +46,29 @@ function createDescriptionCells(
   content: QuoteContent,
 ): TableCell[] {
   const { collection, displayUnit } = content;
-  const describe = (kind: ChargeKind): string =>
+  const describeKind = (kind: ChargeKind): string =>
     describeCharge(kind, project, collection, displayUnit);
-  const sinkCountText = project.sinkCount > 1 ? `${project.sinkCount} × ` : '';
+
   const details = [
-    `Edge · ${describe('edge')}`,
-    ...(getBuiltUpstandSides(project).length > 0 ? [`Upstand · ${describe('upstand')}`] : []),
-    project.sinkId === null ? 'No sink' : `Sink · ${sinkCountText}${describe('sink')}`,
+    `Edge · ${describeKind('edge')}`,
+    ...(getBuiltUpstandSides(project).length > 0 ? [`Upstand · ${describeKind('upstand')}`] : []),
+    project.sinkId === null
+      ? 'No sink'
+      : `Sink · ${formatMultiple(project.sinkCount, describeKind('sink'))}`,
   ];
-  const sizeText = formatSize(
-    [project.lengthMm, project.depthMm, project.thicknessMm],
-    displayUnit,
-  );
+
   return [
     [
       { text: project.name, style: TEXT_STYLES.name },
       ...(label ? [{ text: label, style: TEXT_STYLES.body }] : []),
-      { text: sizeText, style: TEXT_STYLES.detail },
+      { text: formatTopSize(project, displayUnit), style: TEXT_STYLES.detail },
       ...getDiscontinuedMessages(project, collection).map(text => ({
         text,
         style: TEXT_STYLES.warning,
       })),
     ],
     [
-      { text: describe('shade'), style: TEXT_STYLES.body },
+      { text: describeKind('shade'), style: TEXT_STYLES.body },
       ...details.map(text => ({ text, style: TEXT_STYLES.detail })),
     ],
   ];
@@ -78,17 +77,11 @@ function createDescriptionCells(
 /** Adds the picture, and a rule beneath the picture or the text, whichever is taller. */
 function layoutPicturedRow(text: SvgPicture, scene: SvgPicture, id: string): SvgPicture {
   const pictureBox = { x: NUMBER_COLUMN_WIDTH_PT, y: 0, ...PICTURE_SIZE_PT };
-  const { viewBox, nodes } = mergePictures([text, placePicture(scene, pictureBox, id)]);
-  const ruleY = viewBox.height + ROW_PADDING_PT;
-  const rule = createSvgNode('path', {
-    d: `M0 ${ruleY}H${viewBox.width}`,
-    stroke: PRINT_COLORS.rule,
-    strokeWidth: 0.5,
+  const content = mergePictures([text, placePicture(scene, pictureBox, id)]);
+  return addRowRule(content, content.viewBox.width, {
+    rowPadding: ROW_PADDING_PT,
+    ruleColor: PRINT_COLORS.rule,
   });
-  return createPicture({ ...viewBox, y: -ROW_PADDING_PT, height: ruleY + ROW_PADDING_PT }, [
-    ...nodes,
-    rule,
-  ]);
 }
 
 function listScheduleColumns(

@@ -1,5 +1,6 @@
+import { createBox, roundUpToStep, uniteBoxes } from '../../boxes';
+import type { ModelIdOf } from '../../room/interiorModels';
 import { createAssetReference, createSvgNode, type SvgNode } from '../../svg';
-import { createBox, roundUpToStep, uniteBoxes } from '../boxes';
 import { COARSE_STEP_MM, createPart } from '../layer';
 import { BLACK_STEEL, BRASS, paintTube, SHADOW_COLOR, WHITE, type Metal } from '../lighting';
 import { DOWN, type Painter } from '../painter';
@@ -14,7 +15,7 @@ import {
   type FrontLayout,
   type FrontPaths,
 } from './cabinetFronts';
-import type { ItemDrawing, ItemSize, ModelIdOf } from './types';
+import type { ItemDrawing, ItemSize } from './types';
 
 const OAK_TEXTURE = createAssetReference('room/wood-oak.jpg');
 const WALNUT_TEXTURE = createAssetReference('room/wood-walnut.jpg');

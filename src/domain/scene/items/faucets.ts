@@ -1,5 +1,6 @@
+import { padBox } from '../../boxes';
+import type { ModelIdOf } from '../../room/interiorModels';
 import type { SvgNode } from '../../svg';
-import { padBox } from '../boxes';
 import { createPart } from '../layer';
 import {
   BLACK_STEEL,
@@ -14,7 +15,7 @@ import {
 import { ACROSS, type Painter } from '../painter';
 import { fillPath, formatEllipse, formatRoundedRectangle, strokePath } from '../paths';
 import { placeOnPlane, projectUprightBox, TOP_HEIGHT_MM, type ScenePoint } from '../projection';
-import type { ItemDrawing, ModelIdOf } from './types';
+import type { ItemDrawing } from './types';
 
 /** How a faucet is fitted, which follows from the sink and the holes. */
 export interface FaucetFitting {

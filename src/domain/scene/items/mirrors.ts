@@ -1,5 +1,6 @@
+import { padBox } from '../../boxes';
+import type { ModelIdOf } from '../../room/interiorModels';
 import { createSvgNode, type SvgNode } from '../../svg';
-import { padBox } from '../boxes';
 import { createPart } from '../layer';
 import { BLACK_STEEL, BRASS, getMetalStops, SHADOW_COLOR, WHITE, type Metal } from '../lighting';
 import type { Painter } from '../painter';
@@ -11,7 +12,7 @@ import {
   strokePath,
 } from '../paths';
 import { placeOnPlane, projectUprightBox } from '../projection';
-import type { ItemDrawing, ItemSize, ModelIdOf } from './types';
+import type { ItemDrawing, ItemSize } from './types';
 
 const GLOW_COLOR = '#fff3d6';
 const GLOW_WIDTH_MM = 110;

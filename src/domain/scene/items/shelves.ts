@@ -1,5 +1,6 @@
+import { padBox } from '../../boxes';
+import type { ModelIdOf } from '../../room/interiorModels';
 import type { SvgNode } from '../../svg';
-import { padBox } from '../boxes';
 import { createPart } from '../layer';
 import { BLACK_STEEL, BRASS, paintSoftShadow } from '../lighting';
 import type { Painter } from '../painter';
@@ -12,8 +13,8 @@ import {
   paintReedDiffuser,
   paintTowels,
   paintVase,
-} from './shelfProps';
-import type { ItemDrawing, ItemSize, ModelIdOf } from './types';
+} from './shelfDecor';
+import type { ItemDrawing, ItemSize } from './types';
 
 // A shelf is drawn in mm, with x from its centre and y down from its lower edge.
 

@@ -1,8 +1,5 @@
-import type { InteriorModelId } from '../../room/interiorModels';
 import type { ViewBox } from '../../svg';
 import type { ScenePart } from '../layer';
-
-export type ModelIdOf<Kind extends string> = Extract<InteriorModelId, `${Kind}-${string}`>;
 
 export interface ItemSize {
   widthMm: number;

@@ -1,5 +1,4 @@
-import type { ViewBox } from '../svg';
-import type { ScenePoint } from './projection';
+import type { ViewBox } from './svg';
 
 export function createBox(left: number, top: number, right: number, bottom: number): ViewBox {
   return { x: left, y: top, width: right - left, height: bottom - top };
@@ -20,6 +19,10 @@ export function padBox(box: ViewBox, horizontal: number, vertical = horizontal):
     getRight(box) + horizontal,
     getBottom(box) + vertical,
   );
+}
+
+export function insetBox({ x, y, width, height }: ViewBox, inset: number): ViewBox {
+  return { x: x + inset, y: y + inset, width: width - 2 * inset, height: height - 2 * inset };
 }
 
 /** Grows `box` around its centre until each side is at least `minSize`. */
@@ -48,7 +51,7 @@ export function intersectBoxes(first: ViewBox, second: ViewBox): ViewBox {
   );
 }
 
-export function containsPoint(box: ViewBox, [x, y]: ScenePoint): boolean {
+export function containsPoint(box: ViewBox, [x, y]: readonly [number, number]): boolean {
   return x >= box.x && x <= getRight(box) && y >= box.y && y <= getBottom(box);
 }
 

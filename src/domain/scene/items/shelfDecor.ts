@@ -9,7 +9,7 @@ import {
   strokePath,
 } from '../paths';
 
-// Each prop stands with its centre at (x, y), in mm with y down.
+// Each object stands with its centre at (x, y), in mm with y down.
 
 const LEAF_COLOR = '#5d7f62';
 
