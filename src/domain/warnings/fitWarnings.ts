@@ -23,7 +23,8 @@ export interface FitWarning {
   detail: string;
 }
 
-type FormatMm = (lengthMm: number) => string;
+/** Given `limitMm`, adds millimetres where rounded inches would look equal to that limit. */
+type FormatMm = (lengthMm: number, limitMm?: number) => string;
 type FitCheck = (
   project: Project,
   sinks: SinkGroupGeometry,
@@ -31,7 +32,7 @@ type FitCheck = (
 ) => FitWarning | null;
 
 const checkFaucet: FitCheck = (_project, sinks, formatMm) => {
-  const measured = `${formatMm(sinks.faucetClearanceMm)} behind the sink`;
+  const measured = `${formatMm(sinks.faucetClearanceMm, MIN_HANDLE_CLEARANCE_MM)} behind the sink`;
   if (sinks.needsWallFaucet) {
     return {
       kind: 'wallFaucet',
@@ -54,7 +55,10 @@ const checkWallDistance: FitCheck = (project, sinks, formatMm) => {
   const violations = project.wallSides
     .map(side => ({ side, distanceMm: offsetsMm[side] + sinks.body.widthMm / 2 + WALL_GAP_MM }))
     .filter(({ distanceMm }) => distanceMm < CODE_WALL_DISTANCE_MM)
-    .map(({ side, distanceMm }) => `${formatMm(distanceMm)} from the ${side} wall`);
+    .map(
+      ({ side, distanceMm }) =>
+        `${formatMm(distanceMm, CODE_WALL_DISTANCE_MM)} from the ${side} wall`,
+    );
   if (violations.length === 0) {
     return null;
   }
@@ -72,7 +76,7 @@ const checkSinkSpacing: FitCheck = (_project, { spacingMm }, formatMm) => {
   return {
     kind: 'sinkSpacing',
     title: 'Sinks are close together',
-    detail: `${formatMm(spacingMm)} centre to centre; US code asks for ${formatMm(CODE_SINK_SPACING_MM)}.`,
+    detail: `${formatMm(spacingMm, CODE_SINK_SPACING_MM)} centre to centre; US code asks for ${formatMm(CODE_SINK_SPACING_MM)}.`,
   };
 };
 
@@ -88,7 +92,7 @@ const checkBuiltUpEdge: FitCheck = (project, sinks, formatMm) => {
   return {
     kind: 'builtUpEdge',
     title: 'Sink rim meets the built-up edge',
-    detail: `The rim is ${formatMm(distanceMm)} from the front; the edge is ${formatMm(BUILT_UP_EDGE_WIDTH_MM)} wide.`,
+    detail: `The rim is ${formatMm(distanceMm, BUILT_UP_EDGE_WIDTH_MM)} from the front; the edge is ${formatMm(BUILT_UP_EDGE_WIDTH_MM)} wide.`,
   };
 };
 
@@ -112,7 +116,7 @@ const checkCabinet: FitCheck = (project, sinks, formatMm) => {
   return {
     kind: 'cabinet',
     title: 'Sink is not inside the cabinet',
-    detail: `The rim reaches ${formatMm(overhangMm)} past the cabinet’s side.`,
+    detail: `The rim reaches ${formatMm(overhangMm, 0)} past the cabinet’s side.`,
   };
 };
 
@@ -133,6 +137,10 @@ export function listFitWarnings(
   if (!sinkGroup?.fits) {
     return [];
   }
-  const formatMm: FormatMm = lengthMm => formatLength(lengthMm, displayUnit);
+  const formatMm: FormatMm = (lengthMm, limitMm = lengthMm) => {
+    const text = formatLength(lengthMm, displayUnit);
+    const looksLikeLimit = lengthMm !== limitMm && text === formatLength(limitMm, displayUnit);
+    return looksLikeLimit ? `${text} (${formatLength(lengthMm, 'mm')})` : text;
+  };
   return FIT_CHECKS.flatMap(check => check(project, sinkGroup, formatMm) ?? []);
 }

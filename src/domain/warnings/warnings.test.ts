@@ -114,3 +114,17 @@ test('two sinks in a 59 1/2 in opening have a warning wherever they are', () => 
 test('offers no fix that would cause another warning', () => {
   expect(findFitFix('wallDistance', createDoubleAlcove('59 1/2'), context)).toBeNull();
 });
+
+test('adds millimetres to a distance that rounds to its limit in inches', () => {
+  const project = createTestProjectWithSink({
+    sinkId: 'dual-oval',
+    wallSides: ['left'],
+    sinkLeftMm: 165,
+  });
+
+  const [warning] = listFitWarnings(project, { ...context, displayUnit: 'in' });
+
+  expect(warning.detail).toBe(
+    'Centreline 15" (380.5 mm) from the left wall; US code asks for 15".',
+  );
+});
