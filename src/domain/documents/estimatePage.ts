@@ -2,9 +2,11 @@ import { getBottom, insetBox } from '../boxes';
 import type { Collection } from '../collection';
 import { formatDate, type DateInput } from '../dates';
 import {
+  COLUMN_GAP,
   layoutLines,
   layoutParagraph,
   layoutTable,
+  measureTextWidth,
   movePicture,
   stackPictures,
   type TableCell,
@@ -45,7 +47,7 @@ export interface EstimatePageOptions {
 
 const { ink, secondaryInk, accent, warning, rule } = PRINT_COLORS;
 const PRICE_COLUMN_WIDTH_PT = TOTAL_WIDTH_PT;
-const AMOUNT_COLUMN_WIDTH_PT = 120;
+const MIN_AMOUNT_COLUMN_WIDTH_PT = 120;
 const GAP_PT = 24;
 
 function layoutPrices(options: EstimatePageOptions): SvgPicture {
@@ -53,6 +55,11 @@ function layoutPrices(options: EstimatePageOptions): SvgPicture {
   const { lines, total } = calculateClientEstimate(project, collection, pricing);
   const amountStyle = { size: 10.5, color: ink };
   const detailStyle = { size: 8.5, color: secondaryInk };
+  const amountColumnWidth = Math.max(
+    MIN_AMOUNT_COLUMN_WIDTH_PT,
+    // No line's amount is longer than the total.
+    Math.ceil(measureTextWidth(formatMoney(total, pricing.currency), amountStyle)) + COLUMN_GAP,
+  );
   const rows = lines.map(({ kind, quantity, amount }): TableCell[] => [
     [
       { text: CHARGE_LABELS[kind], style: amountStyle },
@@ -69,8 +76,8 @@ function layoutPrices(options: EstimatePageOptions): SvgPicture {
   ]);
   const table = layoutTable(rows, {
     columns: [
-      { width: PRICE_COLUMN_WIDTH_PT - AMOUNT_COLUMN_WIDTH_PT },
-      { width: AMOUNT_COLUMN_WIDTH_PT, align: 'end' },
+      { width: PRICE_COLUMN_WIDTH_PT - amountColumnWidth },
+      { width: amountColumnWidth, align: 'end' },
     ],
     rowPadding: 8,
     ruleColor: rule,

@@ -57,3 +57,17 @@ test('keeps the longest names and the highest prices apart on the estimate', () 
   expect(boxes.map(box => box.text)).toContain(formatMoney('3999999999.60', 'USD'));
   expect(listLayoutFaults(boxes, getPrintableBox(options.paperSize))).toEqual([]);
 });
+
+test('keeps a long amount on one line of the estimate', () => {
+  const pricing = {
+    ...DEFAULT_PRICING_SETTINGS,
+    currency: 'IDR',
+    exchangeRate: '16000',
+    coefficient: '10',
+    shadePriceOverrides: { s101: MAX_PRICE },
+  };
+
+  const texts = listEstimateTexts({ project: createTestProject({ lengthMm: 3000 }), pricing });
+
+  expect(texts).toContain(formatMoney('1499999999.85', 'IDR'));
+});
