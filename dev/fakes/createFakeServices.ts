@@ -36,7 +36,7 @@ interface FakeDocument {
   sizeBytes?: number;
 }
 
-export interface FakeServicesOptions {
+interface FakeServicesOptions {
   isOnline?: boolean;
   storageEntries?: Record<string, string>;
 }

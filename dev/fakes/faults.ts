@@ -52,9 +52,9 @@ export function createFaultInjector(): FaultInjector {
   function countCall(operation: OperationName): Fault['effect'] | undefined {
     const matchingFaults = activeFaults.filter(fault => fault.operations.includes(operation));
     matchingFaults.forEach(fault => fault.callCount++);
-    return matchingFaults.find(({ callCount, nth, count }) => {
-      return callCount >= nth && callCount < nth + count;
-    })?.effect;
+    return matchingFaults.find(
+      ({ callCount, nth, count }) => callCount >= nth && callCount < nth + count,
+    )?.effect;
   }
 
   function runOperation(operation: OperationName, run: () => unknown): unknown {

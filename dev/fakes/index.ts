@@ -1,6 +1,2 @@
 export { ADDED_SHADE, CHANGED_PRICE_PER_M2, type CollectionBundle } from './collectionVersions';
-export {
-  createFakeServices,
-  type FakeServices,
-  type FakeServicesOptions,
-} from './createFakeServices';
+export { createFakeServices, type FakeServices } from './createFakeServices';

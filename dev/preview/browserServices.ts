@@ -8,7 +8,7 @@ import { loadBrowserFileSystem, readAsset } from './browserFileSystem';
 
 export interface BrowserServices extends Services {
   connectivity: SwitchableConnectivity;
-  /** Answers the API calls only when the page was opened with `?endpoint=fake`. */
+  /** Handles the API calls only when the page was opened with `?endpoint=fake`. */
   endpoint: FakeEndpoint;
   faults: FaultInjector;
 }
@@ -40,13 +40,13 @@ const documentPicker: DocumentPicker = {
     }),
 };
 
-export async function createBrowserServices(useFakeEndpoint: boolean): Promise<BrowserServices> {
+export async function createBrowserServices(isEndpointFake: boolean): Promise<BrowserServices> {
   const faults = createFaultInjector();
   const endpoint = createFakeEndpoint(readAsset);
   // The switch survives a reload, as airplane mode survives a restart of the app.
   const connectivity = createSwitchableConnectivity(sessionStorage.getItem(OFFLINE_KEY) !== 'true');
   connectivity.subscribe(isOnline => sessionStorage.setItem(OFFLINE_KEY, String(!isOnline)));
-  const fetchApi = connectivity.gateFetch(useFakeEndpoint ? endpoint.fetch : fetch);
+  const fetchApi = connectivity.gateFetch(isEndpointFake ? endpoint.fetch : fetch);
   const files = await loadBrowserFileSystem(fetchApi);
 
   async function readFile(path: string, name: string, type: string): Promise<File> {

@@ -4,7 +4,7 @@ import { type BrowserServices, createBrowserServices } from './browserServices';
 
 declare global {
   interface Window {
-    /** Lets the browser console and Playwright control the stand-ins. */
+    /** Lets the browser console and Playwright control the fakes. */
     preview: { services: BrowserServices; startApp(): void };
   }
 }

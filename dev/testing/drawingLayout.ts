@@ -5,7 +5,7 @@ export interface TextBox extends ViewBox {
   text: string;
 }
 
-export interface DrawnDimension {
+interface DrawnDimension {
   /** The millimetres that the label states. */
   labelMm: number;
   lineLength: number;

@@ -5,7 +5,7 @@ import type { FakeServices } from '../fakes';
 import type { LaunchOptions } from './launchStore';
 import { pressButton, pressByRole, renderApp } from './renderApp';
 
-export const SETTINGS_KEY = getRecordKey('settings', SETTINGS_RECORD_ID);
+const SETTINGS_KEY = getRecordKey('settings', SETTINGS_RECORD_ID);
 
 /** Launches the app, opens the Settings tab, and presses the row named `rowName`, if any. */
 export async function openSettings(

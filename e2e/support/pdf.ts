@@ -1,7 +1,7 @@
 import type { Email } from 'postal-mime';
 import { extractText, getDocumentProxy } from 'unpdf';
 
-export interface PdfContent {
+interface PdfContent {
   text: string;
   pages: { text: string; widthPt: number; heightPt: number }[];
 }

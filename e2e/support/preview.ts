@@ -17,7 +17,7 @@ export interface AppOptions {
   beforeStart?(page: Page): Promise<unknown>;
 }
 
-export interface PreviewOptions extends AppOptions {
+interface PreviewOptions extends AppOptions {
   url: string;
   device?: keyof typeof DEVICES;
   colorScheme?: 'light' | 'dark';

@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { formatDecimal } from '../domain/decimalText';
 import { FormTextField } from './FormTextField';
 import type { DecimalValue } from '../domain/money';
-import { formatDecimal } from '../domain/settings';
 import { FormSheet } from './FormSheet';
 
 interface DecimalSheetProps<Value> {

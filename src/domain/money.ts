@@ -22,7 +22,7 @@ export function sumAmounts(amounts: readonly Big.BigSource[]): Big {
 }
 
 /**
- * Gives each item its non-negative amount in cents, rounded by largest remainder, so that the
+ * Returns each item with its non-negative amount in cents, rounded by largest remainder, so that the
  * amounts add up to their exact sum rounded once.
  */
 export function roundToMatchTotal<Item>(

@@ -6,7 +6,7 @@ import {
   priceFieldSchema,
 } from './numberInput';
 
-const COEFFICIENT_LIMITS = { min: '0.10', max: '10.00' };
+const TEST_RANGE = { min: '0.10', max: '10.00' };
 
 function createRefusal(messagePart: string) {
   return { isValid: false, message: expect.stringContaining(messagePart) };
@@ -51,11 +51,11 @@ describe('parseDecimal', () => {
     ['1,125', '1.125'],
     ['.1', '0.1'],
   ])('reads %j as %s', (text, value) => {
-    expect(parseDecimal(text, COEFFICIENT_LIMITS)).toEqual({ isValid: true, value });
+    expect(parseDecimal(text, TEST_RANGE)).toEqual({ isValid: true, value });
   });
 
   test.each(['', 'x', '0.09', '10.01', '5%'])('refuses %j and names the range', text => {
-    expect(parseDecimal(text, COEFFICIENT_LIMITS)).toEqual(createRefusal('from 0.10 to 10.00'));
+    expect(parseDecimal(text, TEST_RANGE)).toEqual(createRefusal('from 0.10 to 10.00'));
   });
 });
 

@@ -4,17 +4,16 @@ import { MAX_PRICE } from './money';
 import { parseNumberText } from './numberText';
 
 /** A typed number as a decimal string, or the message that tells the user what is wrong. */
-export type NumberInputResult =
-  { isValid: true; value: string } | { isValid: false; message: string };
+type NumberInputResult = { isValid: true; value: string } | { isValid: false; message: string };
 
-export interface DecimalLimits {
+interface DecimalRange {
   min: string;
   max: string;
 }
 
 export type DecimalSeparator = '.' | ',';
 
-const RATE_LIMITS: DecimalLimits = { min: '0.000001', max: '1000000' };
+const RATE_RANGE: DecimalRange = { min: '0.000001', max: '1000000' };
 const CURRENCY_MARK =
   '(?:[A-Z]{0,2}[$¢£¥€₠-₿฿]|[A-Z]{3}|zł|Kč|kr\\.?|Ft|lei|руб\\.?|грн\\.?|円|元)';
 const CURRENCY_MARK_PATTERN = new RegExp(`^${CURRENCY_MARK}|${CURRENCY_MARK}$`);
@@ -28,9 +27,9 @@ function refuseUnreadable(text: string, expectedInput: string): NumberInputResul
   return refuseInput(text.trim() ? `${cause} Enter ${expectedInput}.` : `Enter ${expectedInput}.`);
 }
 
-function checkLimits(decimal: string, limits: DecimalLimits, message: string): NumberInputResult {
+function checkRange(decimal: string, range: DecimalRange, message: string): NumberInputResult {
   const value = new Big(decimal);
-  return value.gte(limits.min) && value.lte(limits.max)
+  return value.gte(range.min) && value.lte(range.max)
     ? { isValid: true, value: value.toFixed() }
     : refuseInput(message);
 }
@@ -45,15 +44,15 @@ export function parsePrice(text: string): NumberInputResult {
   if (/\.\d{3}/.test(decimal)) {
     return refuseInput('Use at most two decimal places.');
   }
-  return checkLimits(decimal, { min: '0', max: MAX_PRICE }, 'Enter a price up to 99,999,999.99.');
+  return checkRange(decimal, { min: '0', max: MAX_PRICE }, 'Enter a price up to 99,999,999.99.');
 }
 
 /** Reads a coefficient or a percentage, in which a lone separator is always the decimal point. */
-export function parseDecimal(text: string, limits: DecimalLimits): NumberInputResult {
-  const expectedInput = `a number from ${limits.min} to ${limits.max}`;
+export function parseDecimal(text: string, range: DecimalRange): NumberInputResult {
+  const expectedInput = `a number from ${range.min} to ${range.max}`;
   const readings = parseNumberText(text);
   return readings
-    ? checkLimits(readings.asDecimal, limits, `Enter ${expectedInput}.`)
+    ? checkRange(readings.asDecimal, range, `Enter ${expectedInput}.`)
     : refuseUnreadable(text, expectedInput);
 }
 
@@ -69,8 +68,8 @@ export function parseRate(text: string, decimalSeparator: DecimalSeparator): Num
       `“${text.trim()}” can be read in two ways. Enter ${readings.asGrouped} or ${decimalText}.`,
     );
   }
-  const rangeMessage = `Enter a rate from ${RATE_LIMITS.min} to ${RATE_LIMITS.max}.`;
-  return checkLimits(readings.asDecimal, RATE_LIMITS, rangeMessage);
+  const rangeMessage = `Enter a rate from ${RATE_RANGE.min} to ${RATE_RANGE.max}.`;
+  return checkRange(readings.asDecimal, RATE_RANGE, rangeMessage);
 }
 
 export function getDeviceDecimalSeparator(): DecimalSeparator {
@@ -90,12 +89,8 @@ function createFieldSchema(parse: (text: string) => NumberInputResult): z.ZodTyp
 
 export const priceFieldSchema = createFieldSchema(parsePrice);
 
-export function createDecimalFieldSchema(limits: DecimalLimits): z.ZodType<string, string> {
-  return createFieldSchema(text => parseDecimal(text, limits));
-}
-
-export function createRateFieldSchema(separator: DecimalSeparator): z.ZodType<string, string> {
-  return createFieldSchema(text => parseRate(text, separator));
+export function createDecimalFieldSchema(range: DecimalRange): z.ZodType<string, string> {
+  return createFieldSchema(text => parseDecimal(text, range));
 }
 
 /** Lets a field be left empty, which gives null. */

@@ -1,5 +1,5 @@
 /** The two readings of typed digits. They differ only for text such as `1,200` or `1.200`. */
-export interface NumberReadings {
+interface NumberReadings {
   /** A decimal string, with a lone separator read as the decimal point. */
   asDecimal: string;
   /** Set when the lone separator could be a thousands separator instead. */

@@ -13,7 +13,7 @@ const BASE_LETTERS: Record<string, string> = {
 };
 
 /** Removes case, accents, spaces and hyphens, so that `ac 101` and `AC-101` are equal. */
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -6,7 +6,7 @@ export interface RecordFormat<T extends object> {
 }
 
 export type UnreadableReason = 'invalid' | 'newerVersion';
-export type DecodedRecord<T> = { record: T } | { reason: UnreadableReason };
+type DecodedRecord<T> = { record: T } | { reason: UnreadableReason };
 
 const envelopeSchema = z.object({ schemaVersion: z.number().int().positive() });
 

@@ -1,4 +1,4 @@
-/** The server answered with an error status. */
+/** The server responded with an error status. */
 export class HttpError extends Error {
   constructor(
     readonly status: number,

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export const deviceSlice = createSlice({
   name: 'device',
-  // Offline until the device reports otherwise, so that no send attempt is spent on a guess.
+  // Offline until the device reports otherwise, so that no send attempt is used before then.
   initialState: { isOnline: false, isInForeground: true },
   reducers: {
     connectivityChanged(state, action: PayloadAction<boolean>) {

@@ -26,7 +26,7 @@ export function encodeBackup(data: UserData, collection: Collection, createdAt: 
   });
 }
 
-/** Accepts a backup only as a whole. */
+/** Returns a problem when any record of the backup is invalid. */
 export function decodeBackup(
   text: string,
   collectionCurrency: string,

@@ -5,7 +5,7 @@ export const COMPARED_SHADE_COUNT = { min: 2, max: 4 };
 
 /**
  * Starts a comparison with the current shade, even a discontinued one, then the active preferred
- * shades. Where these are too few, the collection's first shades make up the minimum.
+ * shades. Where these are too few, the collection's first shades are added.
  */
 export function suggestComparedShades(
   shades: readonly Shade[],
@@ -14,11 +14,14 @@ export function suggestComparedShades(
 ): Shade[] {
   const findShades = (ids: readonly string[]): Shade[] =>
     ids.flatMap(id => findRecord(shades, id) ?? []);
-  const ownShades = new Set([
+  const preferredShades = new Set([
     ...findShades([currentShadeId]),
     ...getActiveRecords(findShades(preferredShadeIds)),
   ]);
-  return ownShades.size >= COMPARED_SHADE_COUNT.min
-    ? [...ownShades].slice(0, COMPARED_SHADE_COUNT.max)
-    : [...new Set([...ownShades, ...getActiveRecords(shades)])].slice(0, COMPARED_SHADE_COUNT.min);
+  return preferredShades.size >= COMPARED_SHADE_COUNT.min
+    ? [...preferredShades].slice(0, COMPARED_SHADE_COUNT.max)
+    : [...new Set([...preferredShades, ...getActiveRecords(shades)])].slice(
+        0,
+        COMPARED_SHADE_COUNT.min,
+      );
 }

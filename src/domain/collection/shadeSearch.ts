@@ -4,7 +4,7 @@ import type { Shade } from './schema';
 
 export type ShadeFilter = 'all' | 'favorites' | { group: string };
 
-export interface ShadeIndex {
+interface ShadeIndex {
   entries: { shade: Shade; searchText: string }[];
   /** In the order of their first shade, so that discontinuing a shade moves no group. */
   groups: string[];

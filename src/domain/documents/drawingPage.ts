@@ -19,7 +19,7 @@ import { layoutDrawingDetails } from './drawingDetails';
 import { getPrintableBox, POINTS_PER_MM, PRINT_COLORS, type PrintPage } from './page';
 import { layoutTitleBlock, type TitleBlockOptions } from './titleBlock';
 
-export interface DrawingPageOptions extends TitleBlockOptions {
+interface DrawingPageOptions extends TitleBlockOptions {
   project: Project;
   collection: Collection;
   displayUnit: DisplayUnit;

@@ -3,6 +3,5 @@ export * from './drawingPage';
 export * from './fileName';
 export * from './page';
 export * from './projectDocument';
-export { serializeSvg } from './serializeSvg';
 export * from './title';
 export * from './total';

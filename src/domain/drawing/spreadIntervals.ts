@@ -1,6 +1,6 @@
 import type { Range } from '../range';
 
-export interface Interval {
+interface Interval {
   center: number;
   size: number;
 }

@@ -1,6 +1,11 @@
 import { formatMultiple, pluralizeNoun } from '../count';
-import type { CountertopGeometry, Hole, Outline, SinkGroupGeometry } from '../geometry';
-import { SHEET_THICKNESS_MM } from '../geometry';
+import {
+  SHEET_THICKNESS_MM,
+  type CountertopGeometry,
+  type Hole,
+  type Outline,
+  type SinkGroupGeometry,
+} from '../geometry';
 import { MOUNT_LABELS } from '../project';
 import type { SvgPicture } from '../svg';
 import { formatDimension, listDimensionTexts } from './dimensionText';

@@ -18,7 +18,7 @@ import { getHeadingStyle, getLabelStyle, type DrawingStyle, type ViewOptions } f
 import { buildTopView } from './topView';
 
 /** `width` is that of the column in which a heading, its view and its captions are stacked. */
-export interface ColumnOptions extends ViewOptions {
+interface ColumnOptions extends ViewOptions {
   width: number;
   /** Follows each heading, such as `1:10`. */
   scaleText?: string;

@@ -1,4 +1,4 @@
 export * from './applyProjectEdit';
 export { getSinkAnchors } from './itemEdits';
 export { areSinksCentered } from './sinkEdits';
-export type { EditContext, EditResult, ProjectEdit } from './types';
+export type { EditContext, ProjectEdit } from './types';

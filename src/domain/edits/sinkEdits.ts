@@ -9,7 +9,7 @@ import {
   getSinkSetbackRange,
   getSinkSpacing,
   getSinkSpacingRange,
-  hasSinkRoomAlongLength,
+  hasSinkMarginsAlongLength,
   isSinkPlacementValid,
   MOUNT_LABELS,
   SINK_COUNT_RANGE,
@@ -75,7 +75,7 @@ export function setSinkModel(
 }
 
 /**
- * Replaces the model with a corrected copy of it, and keeps the position where that has room. It
+ * Replaces the model with a corrected copy of it, and keeps the position where the margins hold. It
  * takes a copy that does not fit too: the project is then blocked, not cut to the earlier sizes.
  */
 export function reviseSinkModel(
@@ -95,7 +95,7 @@ export function reviseSinkModel(
     return { project: revised };
   }
   const placed = areSinksCentered(project, previousModel) ? centerSinks(revised, model) : revised;
-  return hasSinkRoomAlongLength(placed, model)
+  return hasSinkMarginsAlongLength(placed, model)
     ? { project: placed }
     : {
         project: resetSinkLayout(revised, model),

@@ -14,7 +14,7 @@ import {
 import { roundIntoRange } from '../range';
 import type { EditResult } from './types';
 
-/** Keeps the sides in the order of `allSides`, whatever the order of ticking. */
+/** Keeps the sides in the order of `allSides`, whatever the order of the edits. */
 function toggleSide<Side>(
   sides: readonly Side[],
   allSides: readonly Side[],

@@ -5,7 +5,7 @@ import type { EmailSend } from './schema';
 const RETRY_DELAYS_MS = [5_000, 20_000, 60_000];
 const POLL_DELAY_RANGE_MS = { min: 1_000, max: 60_000 };
 
-export function hasAttemptLeft(send: EmailSend): boolean {
+export function hasRemainingAttempt(send: EmailSend): boolean {
   return send.attemptCount <= RETRY_DELAYS_MS.length;
 }
 

@@ -23,7 +23,7 @@ type SinkPosition = Pick<
   'centerXsMm' | 'backDistanceMm' | 'rimMm' | 'faucetClearanceMm'
 >;
 
-function hasRoomAlongLength(project: Project, holeXsMm: number[]): boolean {
+function hasClearanceAlongLength(project: Project, holeXsMm: number[]): boolean {
   const radiusMm = FAUCET_HOLE_DIAMETER_MM / 2;
   const stoneStartsMm = [
     getUpstandThickness(project, 'left'),
@@ -36,7 +36,7 @@ function hasRoomAlongLength(project: Project, holeXsMm: number[]): boolean {
   return stoneStartsMm.every((startMm, index) => (stoneEndsMm[index] ?? 0) - startMm >= MIN_WEB_MM);
 }
 
-/** Returns the holes of all sinks from left to right, or none when any of them lacks room. */
+/** Returns the holes of all sinks from left to right, or none when any of them does not fit. */
 export function buildFaucetHoles(project: Project, sinks: SinkPosition): Hole[] {
   const { rimMm, faucetClearanceMm } = sinks;
   const distanceBehindSinkMm = Math.max(
@@ -50,7 +50,7 @@ export function buildFaucetHoles(project: Project, sinks: SinkPosition): Hole[] 
   const hasClearance = faucetClearanceMm >= Math.max(MIN_CLEARANCE_MM, rimMm + 2 * HOLE_RADIUS_MM);
   const backWebMm = faucetClearanceMm - distanceBehindSinkMm - FAUCET_HOLE_DIAMETER_MM / 2;
   const clearsBackUpstand = getUpstandThickness(project, 'back') === 0 || backWebMm >= MIN_WEB_MM;
-  if (!hasClearance || !clearsBackUpstand || !hasRoomAlongLength(project, holeXsMm)) {
+  if (!hasClearance || !clearsBackUpstand || !hasClearanceAlongLength(project, holeXsMm)) {
     return [];
   }
   const yMm = project.depthMm - sinks.backDistanceMm + distanceBehindSinkMm;

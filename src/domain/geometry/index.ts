@@ -1,6 +1,6 @@
 export * from './buildCountertopGeometry';
 export * from './constants';
 export * from './parts';
-export { getBodyOutline, getCutoutOutline } from './sinkGroup';
+export { getBodyOutline } from './sinkGroup';
 export * from './types';
 export { getFaucetHoleSpread } from './faucetHoles';

@@ -27,7 +27,7 @@ function createOutline(
   return { shape, widthMm, depthMm, cornerRadiusMm };
 }
 
-export function getCutoutOutline(model: SinkModel): Outline {
+function getCutoutOutline(model: SinkModel): Outline {
   return createOutline(model.shape, model.cutoutWidthMm, model.cutoutDepthMm, model.cutoutRadiusMm);
 }
 

@@ -49,7 +49,7 @@ export interface SinkGroupGeometry {
   cutout: Outline | null;
   drainHoles: Hole[];
   faucetHoles: Hole[];
-  /** True when holes were chosen and there is no room for them. */
+  /** True when holes were chosen and they do not fit. */
   needsWallFaucet: boolean;
 }
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { clampToRange } from '../range';
 import { formatLength, formatLengthNumber, formatLengthValue } from './format';
 import { parseLength } from './parse';
 import { convertMmToSixteenths, convertSixteenthsToMm, type DisplayUnit } from './units';
@@ -9,7 +10,7 @@ export interface LengthLimits {
   unit: DisplayUnit;
 }
 
-export type LengthReading =
+type LengthReading =
   | { status: 'valid'; valueMm: number }
   | { status: 'clamped'; valueMm: number; message: string }
   | { status: 'unreadable'; message: string };
@@ -21,7 +22,7 @@ function snapToLimit(lengthMm: number, { minMm, maxMm, unit }: LengthLimits): nu
 }
 
 function clampLength(lengthMm: number, { minMm, maxMm }: LengthLimits): number {
-  return Math.min(maxMm, Math.max(minMm, lengthMm));
+  return clampToRange(lengthMm, { min: minMm, max: maxMm });
 }
 
 function formatRangeMessage({ minMm, maxMm, unit }: LengthLimits): string {

@@ -23,7 +23,7 @@ export interface Charge {
   isOverridden: boolean;
 }
 
-export interface StoneArea {
+interface StoneArea {
   topAreaM2: Big;
   upstandAreaM2: Big;
   areaM2: Big;

@@ -1,8 +1,8 @@
 import type Big from 'big.js';
 import type { CollectionRecords } from '../collection';
+import { formatDecimal } from '../decimalText';
 import { formatLength, formatSize, type DisplayUnit } from '../length';
 import { describeShade, describeSink, findProjectRecords, type Project } from '../project';
-import { formatDecimal } from '../settings/decimalText';
 import type { ChargeKind } from './charges';
 
 export const CHARGE_LABELS: Record<ChargeKind, string> = {

@@ -9,9 +9,12 @@ export const CODE_SINK_SPACING_MM = 762;
 
 const CUTOUT_DEPTH_MARGIN_MM = 40;
 const VESSEL_DEPTH_MARGIN_MM = 20;
+/** The automatic setback leaves this much behind the sink for a faucet, when the depth allows. */
+const FAUCET_DECK_DEPTH_MM = 102;
+const MAX_AUTOMATIC_SETBACK_MM = 90;
 
-export type SinkLayout = Pick<Project, 'lengthMm' | 'sinkCount' | 'sinkSpacingMm' | 'sinkLeftMm'>;
-export type SinkSpace = Pick<Project, 'lengthMm' | 'depthMm' | 'sinkCount'>;
+type SinkLayout = Pick<Project, 'lengthMm' | 'sinkCount' | 'sinkSpacingMm' | 'sinkLeftMm'>;
+type SinkSpace = Pick<Project, 'lengthMm' | 'depthMm' | 'sinkCount'>;
 
 /** `max` is below `min` when the sinks cannot fit at any spacing. */
 export function getSinkSpacingRange(
@@ -89,7 +92,7 @@ export function canSinkFit(space: SinkSpace, model: SinkModel, mount: SinkMount)
 }
 
 /** Tells whether the margins hold at both ends and between the sinks. */
-export function hasSinkRoomAlongLength(layout: SinkLayout, model: SinkModel): boolean {
+export function hasSinkMarginsAlongLength(layout: SinkLayout, model: SinkModel): boolean {
   return (
     getSinkSpacing(layout, model) >= getSinkSpacingRange(layout, model).min &&
     layout.sinkLeftMm >= SINK_MARGIN_MM &&
@@ -99,7 +102,7 @@ export function hasSinkRoomAlongLength(layout: SinkLayout, model: SinkModel): bo
 
 /** Tells whether the project's sinks fit where they are placed. */
 export function isSinkPlacementValid(project: Project, model: SinkModel): boolean {
-  return canSinkFit(project, model, project.sinkMount) && hasSinkRoomAlongLength(project, model);
+  return canSinkFit(project, model, project.sinkMount) && hasSinkMarginsAlongLength(project, model);
 }
 
 export function getSinkRim(model: SinkModel, mount: SinkMount): number {
@@ -118,10 +121,6 @@ export function getSinkSetbackRange(depthMm: number, model: SinkModel, mount: Si
       : VESSEL_DEPTH_MARGIN_MM;
   return { min, max: Math.max(min, depthMm - getSinkOpeningDepth(model, mount) - min) };
 }
-
-/** The automatic setback leaves this much behind the sink for a faucet, when the depth allows. */
-const FAUCET_DECK_DEPTH_MM = 102;
-const MAX_AUTOMATIC_SETBACK_MM = 90;
 
 /** Returns the distance from the front edge to the cutout or bowl. */
 export function getSinkSetback(project: Project, model: SinkModel): number {

@@ -5,17 +5,17 @@ import { COEFFICIENT_RANGE } from '../pricing';
 import { createTextSchema, phoneNumberSchema, postalAddressSchema } from '../textInput';
 import { PERCENT_RANGE } from './schema';
 
-const MAX_NAME_LENGTH = 80;
+const MAX_DETAIL_LENGTH = 80;
 const MAX_LABEL_LENGTH = 60;
 
 export const quoteDetailsFormSchema = z.object({
   client: z.object({
-    name: createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter the client’s name.'),
+    name: createTextSchema(MAX_DETAIL_LENGTH).min(1, 'Enter the client’s name.'),
     address: postalAddressSchema,
     email: optionalEmailAddressSchema,
     phone: phoneNumberSchema,
   }),
-  jobName: createTextSchema(MAX_NAME_LENGTH),
+  jobName: createTextSchema(MAX_DETAIL_LENGTH),
 });
 
 export const lineFormSchema = z.object({ label: createTextSchema(MAX_LABEL_LENGTH) });

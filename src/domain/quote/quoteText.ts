@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { formatCount } from '../count';
+import { formatDecimal } from '../decimalText';
 import { formatMoney, formatMoneyDifference, type DecimalValue } from '../money';
-import { formatDecimal } from '../settings';
 import type { Quote } from './schema';
 import type { QuoteTotals } from './totals';
 

@@ -2,17 +2,17 @@ import { WALL_GAP_MM, type EndSide, type PlacedItem, type Project } from '../pro
 import { roundIntoRange, type Range } from '../range';
 import { findInteriorModel } from './interiorModels';
 
-const FREE_END_ROOM_MM = 600;
+const FREE_END_CLEARANCE_MM = 600;
 const CABINET_INSET_MM = 15;
 const MIN_CABINET_WIDTH_MM = 300;
 const ITEM_GAP_MM = 40;
 
-export type RoomLayout = Pick<Project, 'lengthMm' | 'wallSides'>;
+type RoomLayout = Pick<Project, 'lengthMm' | 'wallSides'>;
 
 /** Returns the room's horizontal bounds, measured from the top's centre. */
 export function getRoomBounds(layout: RoomLayout): Range {
   const getDistance = (side: EndSide): number =>
-    layout.lengthMm / 2 + (layout.wallSides.includes(side) ? WALL_GAP_MM : FREE_END_ROOM_MM);
+    layout.lengthMm / 2 + (layout.wallSides.includes(side) ? WALL_GAP_MM : FREE_END_CLEARANCE_MM);
   return { min: -getDistance('left'), max: getDistance('right') };
 }
 

@@ -1,6 +1,5 @@
 export * from './currency';
 export { COMMON_CURRENCY_CODES } from './currencyCodes';
 export * from './currencyForm';
-export * from './decimalText';
 export * from './mergeUserRecords';
 export * from './schema';

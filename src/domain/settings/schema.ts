@@ -34,7 +34,6 @@ export const settingsSchema = z.object({
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
-export type Company = z.infer<typeof companySchema>;
 export type PaperSize = z.infer<typeof paperSizeSchema>;
 
 export function createDefaultSettings(collectionCurrency: Collection['currency']): Settings {

@@ -16,7 +16,7 @@ export const CODE_WALL_DISTANCE_MM = 381;
 export type FitWarningKind =
   'wallFaucet' | 'faucetClearance' | 'wallDistance' | 'sinkSpacing' | 'builtUpEdge' | 'cabinet';
 
-export interface FitWarning {
+interface FitWarning {
   kind: FitWarningKind;
   title: string;
   /** Names the measured value and the limit. */

@@ -21,7 +21,7 @@ import {
   type FitWarningKind,
 } from './fitWarnings';
 
-export interface FitFix {
+interface FitFix {
   label: string;
   edits: ProjectEdit[];
 }

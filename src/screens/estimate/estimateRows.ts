@@ -1,4 +1,5 @@
 import type { CollectionRecords } from '../../domain/collection';
+import { formatCoefficient } from '../../domain/decimalText';
 import { formatMoney, formatMoneyDifference } from '../../domain/money';
 import {
   calculateClientEstimate,
@@ -10,7 +11,7 @@ import {
   type ChargeKind,
 } from '../../domain/pricing';
 import { findProjectRecords, SINK_DOES_NOT_FIT_MESSAGE, type Project } from '../../domain/project';
-import { formatCoefficient, type Settings } from '../../domain/settings';
+import type { Settings } from '../../domain/settings';
 
 const CHARGE_KINDS: ChargeKind[] = ['shade', 'edge', 'upstand', 'sink', 'cutout'];
 const UNKNOWN_RECORD_TEXT = 'Not priced. It is not in the collection';

@@ -8,7 +8,7 @@ import type { paths } from './generatedTypes';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 /** Long enough for a 5 MB PDF at 1 Mbit/s. */
-export const UPLOAD_TIMEOUT_MS = 60_000;
+const UPLOAD_TIMEOUT_MS = 60_000;
 
 type FilePart = Blob | { uri: string; name: string; type: string };
 

@@ -1,1 +1,1 @@
-export { createApiClient, REQUEST_TIMEOUT_MS, UPLOAD_TIMEOUT_MS } from './createApiClient';
+export { createApiClient, REQUEST_TIMEOUT_MS } from './createApiClient';

@@ -6,7 +6,7 @@ import type { FileSystem } from '../types';
 import { getAbsolutePath, getFileUri, removeIfExists } from './paths';
 import { withTimeout } from './timeout';
 
-/** The whole transfer of an image of up to 2 MB. A silent server fails sooner. */
+/** The whole transfer of an image of up to 2 MB. An idle connection times out sooner. */
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 interface AssetAccess {

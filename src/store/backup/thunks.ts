@@ -34,8 +34,8 @@ export interface RestorePreview {
   plan: RestorePlan;
 }
 
-/** Brings every stored record and every unsaved edit into the saved state. */
-function gatherUserData(): AppThunk<Promise<void>> {
+/** Waits until every record is loaded, then saves the Designer's pending edits. */
+function loadAndSaveUserData(): AppThunk<Promise<void>> {
   return async dispatch => {
     await dispatch(waitUntilFullyLoaded());
     dispatch(saveDesigns());
@@ -45,7 +45,7 @@ function gatherUserData(): AppThunk<Promise<void>> {
 /** Refuses a file that could not be restored. Rejects when it cannot be written or shared. */
 export function shareBackup(): AppThunk<Promise<'shared' | 'tooLarge'>> {
   return async (dispatch, getState) => {
-    await dispatch(gatherUserData());
+    await dispatch(loadAndSaveUserData());
     const now = new Date();
     const text = encodeBackup(
       selectUserData(getState()),
@@ -93,7 +93,7 @@ export function previewRestore(): AppThunk<
     if ('problem' in decoded) {
       return decoded;
     }
-    await dispatch(gatherUserData());
+    await dispatch(loadAndSaveUserData());
     const plan = planRestore(decoded.backup, selectDeviceData(getState()));
     return exceedsPriceLimit(plan) ? { problem: 'priceLimitExceeded' } : { ...decoded, plan };
   };
@@ -102,7 +102,7 @@ export function previewRestore(): AppThunk<
 /** Resolves to whether the result is stored. A failed write stores none of it, and is retried. */
 export function restoreBackup(backup: Backup): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
-    await dispatch(gatherUserData());
+    await dispatch(loadAndSaveUserData());
     // The plan is made again, since the previewed one is stale once anything has changed.
     const { settings, projects, quotes, revisions, choices } = planRestore(
       backup,

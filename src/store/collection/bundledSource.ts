@@ -13,7 +13,7 @@ const bundleSchema = z.object({
   imageFileNames: z.record(z.string(), z.string()),
 });
 
-/** Spares each launch the parsing of the bundle, whose only `version` key is the manifest's. */
+/** Avoids parsing the bundle at each launch. Its only `version` key is the manifest's. */
 export function findBundledVersion(bundleText: string): number {
   return Number(/"version":\s*(\d+)/.exec(bundleText)?.[1]);
 }

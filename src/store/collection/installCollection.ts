@@ -6,6 +6,7 @@ import {
   type PublishedCollection,
 } from '../../domain/collection';
 import type { FileSystem, Services } from '../../services/types';
+import { listPaths } from '../listPaths';
 import {
   COLLECTIONS_DIRECTORY,
   getImageDirectory,
@@ -61,10 +62,10 @@ export async function installCollection(
 ): Promise<Collection> {
   const collection = createNextCollection(source.published, previous);
   const versionDirectory = getVersionDirectory(collection.version);
-  const removeAttempt = (): Promise<unknown> =>
+  const removePartialInstallation = (): Promise<unknown> =>
     Promise.all([files.remove(TEMPORARY_DIRECTORY), files.remove(versionDirectory)]);
 
-  await removeAttempt();
+  await removePartialInstallation();
   try {
     await files.makeDirectory(TEMPORARY_IMAGE_DIRECTORY);
     if (previous) {
@@ -77,16 +78,17 @@ export async function installCollection(
     return collection;
   } catch (error) {
     // What cannot be removed now is removed by the next attempt or launch.
-    await removeAttempt().catch(() => undefined);
+    await removePartialInstallation().catch(() => undefined);
     throw error;
   }
 }
 
 /** Runs only at launch: until then, a screen or a PDF may still read a replaced version's images. */
-export async function removeLeftovers(files: FileSystem, currentVersion: number): Promise<void> {
-  const names = await files.listDirectory(COLLECTIONS_DIRECTORY);
-  const leftoverPaths = names
-    .map(name => `${COLLECTIONS_DIRECTORY}/${name}`)
-    .filter(path => path !== getVersionDirectory(currentVersion));
-  await Promise.all(leftoverPaths.map(path => files.remove(path)));
+export async function removeUnusedVersions(
+  files: FileSystem,
+  currentVersion: number,
+): Promise<void> {
+  const paths = await listPaths(files, COLLECTIONS_DIRECTORY);
+  const unusedPaths = paths.filter(path => path !== getVersionDirectory(currentVersion));
+  await Promise.all(unusedPaths.map(path => files.remove(path)));
 }

@@ -2,7 +2,7 @@ import type { Collection } from '../../domain/collection';
 import type { Services } from '../../services/types';
 import type { AppThunk } from '../types';
 import { BUNDLE_ASSET_PATH, createBundledSource, findBundledVersion } from './bundledSource';
-import { installCollection, removeLeftovers } from './installCollection';
+import { installCollection, removeUnusedVersions } from './installCollection';
 import { collectionLoaded } from './slice';
 import { readStoredCollection } from './storedCollection';
 
@@ -38,7 +38,7 @@ export function loadCollection(): AppThunk<Promise<void>> {
       services.files.readAssetText(BUNDLE_ASSET_PATH),
     ]);
     const collection = await installBundleIfNewer(services, bundleText, stored.collection);
-    await removeLeftovers(services.files, collection.version).catch(error =>
+    await removeUnusedVersions(services.files, collection.version).catch(error =>
       services.errorReporter.reportError(error),
     );
     dispatch(collectionLoaded({ collection, wasRestored: stored.isDamaged }));

@@ -21,7 +21,7 @@ const CURRENT_VERSION_FORMAT = {
 
 const COLLECTION_FORMAT: RecordFormat<Collection> = { schemaVersion: 1, schema: collectionSchema };
 
-export interface StoredCollection {
+interface StoredCollection {
   /** Null before the first installation, and when the collection is damaged. */
   collection: Collection | null;
   isDamaged: boolean;

@@ -25,7 +25,7 @@ function getFailureReason(error: unknown): UpdateFailureReason {
   return error instanceof NetworkError ? 'serverUnavailable' : 'storage';
 }
 
-/** Also records whether the server answers, and which version it has. */
+/** Also records whether the server responds, and which version it has. */
 function fetchManifest(): AppThunk<Promise<Manifest>> {
   return async (dispatch, _getState, { services, queryClient }) => {
     try {

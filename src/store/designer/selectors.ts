@@ -1,5 +1,5 @@
-import type { EditContext } from '../../domain/edits';
 import { createSelector } from '@reduxjs/toolkit';
+import type { EditContext } from '../../domain/edits';
 import type { Project } from '../../domain/project';
 import { selectCollection } from '../collection/selectors';
 import { selectProject } from '../projects/selectors';

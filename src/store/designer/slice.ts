@@ -5,7 +5,7 @@ import { projectDeleted } from '../projects/slice';
 const MAX_UNDO_STEP_COUNT = 200;
 
 /** A project's edit history, from its first edit until the Designer closes. */
-export interface DesignSession {
+interface DesignSession {
   past: Project[];
   present: Project;
   future: Project[];
@@ -28,6 +28,13 @@ export function isSameUndoStep(
   editId: string | null,
 ): session is DesignSession {
   return editId !== null && session?.editId === editId;
+}
+
+function restoreStep(session: DesignSession, project: Project): void {
+  session.present = project;
+  session.editId = null;
+  session.message = null;
+  session.isSaved = false;
 }
 
 export const designerSlice = createSlice({
@@ -54,7 +61,7 @@ export const designerSlice = createSlice({
       const previous = session?.past.pop();
       if (session && previous) {
         session.future.push(session.present);
-        Object.assign(session, { present: previous, editId: null, message: null, isSaved: false });
+        restoreStep(session, previous);
       }
     },
     editRedone(state, { payload: projectId }: PayloadAction<string>) {
@@ -62,7 +69,7 @@ export const designerSlice = createSlice({
       const next = session?.future.pop();
       if (session && next) {
         session.past.push(session.present);
-        Object.assign(session, { present: next, editId: null, message: null, isSaved: false });
+        restoreStep(session, next);
       }
     },
     designMessageChanged(

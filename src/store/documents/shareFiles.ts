@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { PrintDocument } from '../../domain/documents';
 import type { FileSystem, SharedFile } from '../../services/types';
+import { listPaths } from '../listPaths';
 import type { AppThunk } from '../types';
 import { reportExportError } from './errors';
 import { renderDocumentPdf } from './renderDocumentPdf';
@@ -10,13 +11,13 @@ const EXPORT_DIRECTORY = 'exports';
 type FileDescription = Omit<SharedFile, 'path'>;
 
 /** Exports overlap when the user leaves a screen while its PDF is still printing. */
-const namesInUse = new Set<string>();
+const pathsInUse = new Set<string>();
 
 /** Also removes the file of an export during which the app was killed. */
 async function removeUnusedExports(files: FileSystem): Promise<void> {
-  const names = await files.listDirectory(EXPORT_DIRECTORY);
-  const unusedNames = names.filter(name => !namesInUse.has(name));
-  await Promise.allSettled(unusedNames.map(name => files.remove(`${EXPORT_DIRECTORY}/${name}`)));
+  const paths = await listPaths(files, EXPORT_DIRECTORY);
+  const unusedPaths = paths.filter(path => !pathsInUse.has(path));
+  await Promise.allSettled(unusedPaths.map(path => files.remove(path)));
 }
 
 /** Writes a temporary file, shares it and removes it: the share sheet takes its own copy. */
@@ -25,9 +26,8 @@ function shareNewFile(
   writeFile: (path: string) => Promise<void>,
 ): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { services: { files, shareSheet, errorReporter } }) => {
-    const name = nanoid();
-    const path = `${EXPORT_DIRECTORY}/${name}`;
-    namesInUse.add(name);
+    const path = `${EXPORT_DIRECTORY}/${nanoid()}`;
+    pathsInUse.add(path);
     try {
       await files.makeDirectory(EXPORT_DIRECTORY);
       await writeFile(path);
@@ -36,7 +36,7 @@ function shareNewFile(
       reportExportError(errorReporter, error);
       throw error;
     } finally {
-      namesInUse.delete(name);
+      pathsInUse.delete(path);
       await removeUnusedExports(files);
     }
   };

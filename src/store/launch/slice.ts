@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** `usable`: the collection, settings and recent projects are loaded. `complete`: every record is. */
-export type LaunchStatus = 'loading' | 'usable' | 'complete' | 'failed';
+type LaunchStatus = 'loading' | 'usable' | 'complete' | 'failed';
 
 export const launchSlice = createSlice({
   name: 'launch',

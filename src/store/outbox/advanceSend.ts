@@ -4,7 +4,7 @@ import {
   applyDeliveryStatus,
   countFailedAttempt,
   failSend,
-  hasAttemptLeft,
+  hasRemainingAttempt,
   startUpload,
   type DeliveryStatus,
   type EmailSend,
@@ -37,7 +37,7 @@ function saveFailure(send: EmailSend, httpStatus: number | null = null): AppThun
   };
 }
 
-/** Resolves to null when the server does not know the send, and to undefined without an answer. */
+/** Resolves to null when the server does not know the send, and to undefined on any error. */
 function fetchDeliveryStatus({
   submissionId,
 }: EmailSend): AppThunk<Promise<DeliveryStatus | null | undefined>> {
@@ -73,7 +73,7 @@ function pollSend(send: EmailSend): AppThunk<Promise<void>> {
 }
 
 /** An earlier upload may have arrived although its response did not. */
-function failUnlessArrived(send: EmailSend, errorMessage: string): AppThunk<Promise<void>> {
+function failUnlessAccepted(send: EmailSend, errorMessage: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const delivery = await dispatch(fetchDeliveryStatus(send));
     if (delivery) {
@@ -139,9 +139,9 @@ export function advanceSend(send: EmailSend): AppThunk<Promise<void>> {
     return pollSend(send);
   }
   if (send.pdfPath === null) {
-    return failUnlessArrived(send, MISSING_PDF_MESSAGE);
+    return failUnlessAccepted(send, MISSING_PDF_MESSAGE);
   }
-  return hasAttemptLeft(send)
+  return hasRemainingAttempt(send)
     ? uploadSend(send, send.pdfPath)
-    : failUnlessArrived(send, UNREACHABLE_MESSAGE);
+    : failUnlessAccepted(send, UNREACHABLE_MESSAGE);
 }

@@ -1,6 +1,7 @@
 import type { PrintDocument } from '../../domain/documents';
 import { renderDocumentPdf } from '../documents';
 import { waitUntilFullyLoaded } from '../launch/waitUntilFullyLoaded';
+import { listPaths } from '../listPaths';
 import { selectUnreadableRecords } from '../persistence/slice';
 import type { AppThunk } from '../types';
 import { selectSortedSends } from './selectors';
@@ -28,7 +29,7 @@ export function removeSendPdfs(sendIds: readonly string[]): AppThunk<Promise<voi
 /** Runs from the start of launch, so that the listing cannot hold a PDF whose send is being stored. */
 export function removeOrphanPdfs(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { files } }) => {
-    const fileNames = await files.listDirectory(PDF_DIRECTORY);
+    const paths = await listPaths(files, PDF_DIRECTORY);
     await dispatch(waitUntilFullyLoaded());
     const unreadableSends = selectUnreadableRecords(getState()).filter(
       ({ kind }) => kind === 'send',
@@ -37,9 +38,7 @@ export function removeOrphanPdfs(): AppThunk<Promise<void>> {
       ...selectSortedSends(getState()).map(send => send.pdfPath),
       ...unreadableSends.map(({ id }) => getSendPdfPath(id)),
     ]);
-    const orphanPaths = fileNames
-      .map(name => `${PDF_DIRECTORY}/${name}`)
-      .filter(path => !neededPaths.has(path));
+    const orphanPaths = paths.filter(path => !neededPaths.has(path));
     await Promise.allSettled(orphanPaths.map(path => files.remove(path)));
   };
 }

@@ -4,7 +4,7 @@ import type { RootState } from '../types';
 
 export type RecordKind = 'project' | 'settings' | 'send' | 'quote' | 'revision';
 
-/** Ties a map of records in the store to storage, where each record has a key of its own. */
+/** Binds a map of records in the store to storage, where each record has a key of its own. */
 export interface RecordTable<T extends object> extends RecordFormat<T> {
   kind: RecordKind;
   selectRecords(state: RootState): Record<string, T>;

@@ -25,7 +25,7 @@ export const persistenceSlice = createSlice({
         state.unreadableRecords.push(payload);
       }
     },
-    /** Withdraws the reports of the records with these ids, which now have a readable copy. */
+    /** Removes the reports of the records with these ids, which now have a readable copy. */
     unreadableRecordsReplaced(state, { payload: ids }: PayloadAction<string[]>) {
       state.unreadableRecords = state.unreadableRecords.filter(({ id }) => !ids.includes(id));
     },

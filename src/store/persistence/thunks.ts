@@ -29,7 +29,7 @@ export function loadRecords<T extends object>(
   };
 }
 
-/** Resolves to whether every change so far is stored. A failure is shown and retried by itself. */
+/** Resolves to whether every change so far is stored. A failure is shown and retried automatically. */
 export function flushWrites(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { writeQueue }) => {
     try {

@@ -45,7 +45,7 @@ export function createWriteQueue(storage: KeyValueStorage): WriteQueue {
       preservedValues.set(key, value);
     },
     flush() {
-      // Writes run one at a time, so an older value never lands after a newer one.
+      // Writes run one at a time, so an older value never overwrites a newer one.
       lastFlush = lastFlush.then(writeQueuedValues, writeQueuedValues);
       return lastFlush;
     },

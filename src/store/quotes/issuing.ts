@@ -72,7 +72,7 @@ function issueRevision(version: QuoteVersion): AppThunk<QuoteRevision> {
 
 /**
  * Issues the next revision of a changed draft. The caller must see `flushWrites` succeed before
- * the document leaves the device, so that nobody holds a revision that the device could forget.
+ * the document leaves the device, so that every shared revision is in storage.
  */
 export function createQuoteDocument(
   version: QuoteVersion,

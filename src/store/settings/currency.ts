@@ -12,7 +12,7 @@ import type { AppThunk, RootState } from '../types';
 import { selectPricing, selectSettings } from './selectors';
 import { ownPricesConverted, pricingChanged } from './slice';
 
-export type ConversionResult = 'applied' | 'priceLimitExceeded';
+type ConversionResult = 'applied' | 'priceLimitExceeded';
 
 function selectServiceAmounts(state: RootState): DecimalValue[] {
   return Object.values(state.quotes.drafts).flatMap(listServiceAmounts);

@@ -18,7 +18,7 @@ export interface TableParagraph {
 /** The paragraphs of one cell, from top to bottom. */
 export type TableCell = TableParagraph[];
 
-export interface TableFormat {
+interface TableFormat {
   columns: readonly TableColumn[];
   /** The space above and below the text of a row. */
   rowPadding: number;

@@ -1,7 +1,7 @@
 import { createSvgNode, type SvgAttributes, type SvgPicture } from '../../svg';
 import { LINE_HEIGHT_EM, measureTextWidth, wrapText, type TextStyle } from './textMetrics';
 
-export type TextAlign = 'start' | 'middle' | 'end';
+type TextAlign = 'start' | 'middle' | 'end';
 
 const BASELINE_EM = 0.96;
 const FRACTION_LEFT_OF_ANCHOR: Record<TextAlign, number> = { start: 0, middle: 0.5, end: 1 };
@@ -11,7 +11,7 @@ const FONT_ATTRIBUTES: Record<NonNullable<TextStyle['font']>, SvgAttributes> = {
   display: { fontFamily: 'Georgia, serif' },
 };
 
-export interface TextPosition {
+interface TextPosition {
   /** The left edge, the centre or the right edge of the lines, as `align` says. */
   x?: number;
   /** The top of the first line. */

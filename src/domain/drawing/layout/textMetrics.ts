@@ -8,7 +8,7 @@ export interface TextStyle {
 export const LINE_HEIGHT_EM = 1.25;
 
 /** A phone substitutes its own fonts, which may be this much wider than Helvetica. */
-const WIDTH_RESERVE = 1.15;
+const WIDTH_SAFETY_FACTOR = 1.15;
 
 /** Characters, and the upper bound of their advance in Helvetica, in em: regular, then bold. */
 const WIDTH_CLASSES: [string, number, number][] = [
@@ -47,13 +47,13 @@ function getCharacterWidthEm(character: string, font: TextStyle['font'] = 'regul
   return character.length > 1 ? EMOJI_WIDTH_EM : FULL_WIDTH_EM;
 }
 
-/** Returns the width to keep free for `text`, which includes the reserve for a wider font. */
+/** Returns the width to keep free for `text`, which allows for a wider font. */
 export function measureTextWidth(text: string, style: TextStyle): number {
   const widthEm = Array.from(text.normalize('NFD')).reduce(
     (sum, character) => sum + getCharacterWidthEm(character, style.font),
     0,
   );
-  return widthEm * style.size * WIDTH_RESERVE;
+  return widthEm * style.size * WIDTH_SAFETY_FACTOR;
 }
 
 function fillLines(

@@ -18,7 +18,7 @@ const { ink, accent } = PRINT_COLORS;
 const TITLE_WIDTH_PT = 260;
 const DATE_COLUMN_WIDTH_PT = 90;
 
-/** A landscape page has more width than height to spare, so an address takes one paragraph. */
+/** A landscape page has little height, so an address takes one paragraph. */
 function joinLines(text: string): string {
   return text
     .split('\n')

@@ -32,7 +32,7 @@ export function getFaucetFitting(geometry: CountertopGeometry): FaucetFitting {
   }
   const vesselHeightMm = group.mount === 'vessel' ? group.model.heightMm : 0;
   const holeRow = getHoleRow(geometry);
-  // Without holes, by choice or for lack of room, a faucet can only come from the wall.
+  // Without holes, by choice or because they do not fit, a faucet can only come from the wall.
   if (!holeRow) {
     const upstandHeightMm = geometry.upstands.find(({ side }) => side === 'back')?.heightMm ?? 0;
     const riseMm = Math.max(

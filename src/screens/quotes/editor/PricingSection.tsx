@@ -3,13 +3,13 @@ import { DecimalSheet } from '../../../components/DecimalSheet';
 import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
 import { formatDate } from '../../../domain/dates';
+import { formatCoefficient } from '../../../domain/decimalText';
 import {
   formatPercent,
   ownCoefficientFieldSchema,
   percentFieldSchema,
   type Quote,
 } from '../../../domain/quote';
-import { formatCoefficient } from '../../../domain/settings';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { editQuote, type QuoteChanges } from '../../../store/quotes/drafts';
 import { selectIsClientView, selectPricing } from '../../../store/settings/selectors';

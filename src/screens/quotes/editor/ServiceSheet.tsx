@@ -5,8 +5,8 @@ import { Chip } from '../../../components/Chip';
 import { FormSheet } from '../../../components/FormSheet';
 import { FormTextField } from '../../../components/FormTextField';
 import { ScrollRow } from '../../../components/ScrollRow';
+import { formatDecimal } from '../../../domain/decimalText';
 import { serviceLineFormSchema, type ServiceLine } from '../../../domain/quote';
-import { formatDecimal } from '../../../domain/settings';
 import { useAppDispatch } from '../../../store/hooks';
 import { removeQuoteLine, saveServiceLine } from '../../../store/quotes/drafts';
 

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormTextField } from '../../../components/FormTextField';
-import { formatDecimal } from '../../../domain/settings';
+import { formatDecimal } from '../../../domain/decimalText';
 import { MAX_TERMS_LENGTH, quoteDefaultsFormSchema } from '../../../domain/settings/detailForms';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectSettings } from '../../../store/settings/selectors';

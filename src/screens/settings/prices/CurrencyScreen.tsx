@@ -10,12 +10,12 @@ import { Button } from '../../../components/Button';
 import { InlineMessage } from '../../../components/InlineMessage';
 import { StackScreen } from '../../../components/StackScreen';
 import { Text } from '../../../components/Text';
+import { formatDecimal } from '../../../domain/decimalText';
 import { formatMoney } from '../../../domain/money';
 import { getDeviceDecimalSeparator } from '../../../domain/numberInput';
 import {
   convertOwnPrice,
   createCurrencyFormSchema,
-  formatDecimal,
   parseCurrencyCode,
   type CurrencyChoice,
 } from '../../../domain/settings';

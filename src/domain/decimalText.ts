@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { getDeviceDecimalSeparator } from '../numberInput';
+import { getDeviceDecimalSeparator } from './numberInput';
 
 /** Keeps every decimal and adds no grouping, so that a field reads its own text back unchanged. */
 export function formatDecimal(value: Big.BigSource, minDecimalCount = 0): string {
