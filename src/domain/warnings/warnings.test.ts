@@ -39,7 +39,7 @@ const WARNING_CASES = [
   ['sinkSpacing', { lengthMm: 1600, sinkCount: 2, sinkSpacingMm: 600 }, '600 mm centre to centre; US code asks for 762 mm.', 'Space the sinks 762 mm apart'],
   ['sinkSpacing', { sinkCount: 2, sinkSpacingMm: 600, sinkLeftMm: 50 }, '600 mm centre to centre; US code asks for 762 mm.', 'Make the top 1362 mm long'],
   ['builtUpEdge', { sinkFrontSetbackMm: 40 }, 'The rim is 18 mm from the front; the edge is 25 mm wide.', 'Move the sink back'],
-  ['cabinet', { placedItems: [cabinet] }, "The rim reaches 50 mm past the cabinet's side.", 'Fit the cabinet to the top'],
+  ['cabinet', { placedItems: [cabinet] }, "The rim reaches 50 mm past the cabinet’s side.", 'Fit the cabinet to the top'],
 ];
 
 describe.each(WARNING_CASES)(
