@@ -8,7 +8,7 @@ const FONT_SCALE_RANGE = { min: 1, max: 1.4 };
 interface AmountProps extends Pick<TextProps, 'align' | 'style'> {
   children: string;
   variant: 'total' | 'title';
-  /** The number of characters that fit a small phone at the variant's size. */
+  /** The number of characters that fit at the variant's size. */
   fittingLength: number;
 }
 

@@ -88,6 +88,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: spacing.screen,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
+    boxShadow: `0 0 0 1px ${colors.border}`,
   },
   scrollView: { flexGrow: 0 },
   content: { gap: spacing.sm },

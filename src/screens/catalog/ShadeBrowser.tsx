@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PinnedTextLimit } from '../../components/fontScale';
 import { SearchField } from '../../components/SearchField';
 import { spacing } from '../../components/theme';
 import { searchShades, type ShadeFilter } from '../../domain/collection';
@@ -30,13 +31,15 @@ export function ShadeBrowser(gridOptions: ShadeGridOptions): ReactElement {
   return (
     <>
       <View style={styles.controls}>
-        <SearchField
-          label="Search shades"
-          placeholder="Name or article code"
-          value={typedQuery}
-          onChangeText={setTypedQuery}
-        />
-        <ShadeFilterChips groups={index.groups} filter={filter} onChange={setFilter} />
+        <PinnedTextLimit>
+          <SearchField
+            label="Search shades"
+            placeholder="Name or article code"
+            value={typedQuery}
+            onChangeText={setTypedQuery}
+          />
+          <ShadeFilterChips groups={index.groups} filter={filter} onChange={setFilter} />
+        </PinnedTextLimit>
       </View>
       <ShadeGrid
         {...gridOptions}

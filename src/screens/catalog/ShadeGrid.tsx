@@ -56,6 +56,7 @@ export const ShadeGrid = memo(function VirtualizedShadeGrid({
 }: ShadeGridProps) {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [gridWidth, setGridWidth] = useState(windowWidth);
+  const [gridHeight, setGridHeight] = useState(0);
   const listRef = useRef<FlashListRef<Shade>>(null);
   useLayoutEffect(() => {
     if (listRef.current?.getAbsoluteLastScrollOffset()) {
@@ -78,7 +79,13 @@ export const ShadeGrid = memo(function VirtualizedShadeGrid({
   );
 
   return (
-    <View style={styles.grid} onLayout={event => setGridWidth(event.nativeEvent.layout.width)}>
+    <View
+      style={styles.grid}
+      onLayout={({ nativeEvent: { layout } }) => {
+        setGridWidth(layout.width);
+        setGridHeight(layout.height);
+      }}
+    >
       <FlashList
         ref={listRef}
         data={shades}
@@ -87,7 +94,7 @@ export const ShadeGrid = memo(function VirtualizedShadeGrid({
         numColumns={getColumnCount(gridWidth, fontScale, typicalTotalLength)}
         maintainVisibleContentPosition={NO_POSITION_KEEPING}
         ListEmptyComponent={emptyState}
-        ListEmptyComponentStyle={styles.emptyState}
+        ListEmptyComponentStyle={[styles.emptyState, { minHeight: gridHeight - bottomInset }]}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}

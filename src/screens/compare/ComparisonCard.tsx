@@ -13,6 +13,8 @@ import type { CollectionRecords, Shade } from '../../domain/collection';
 import type { Project } from '../../domain/project';
 import type { CardLayout } from './cardLayout';
 
+const TOTAL_CHARACTER_WIDTH = 12.5;
+
 interface ComparisonCardProps {
   project: Project;
   collection: CollectionRecords;
@@ -72,7 +74,10 @@ export function ComparisonCard({
             </Text>
           </View>
           <View>
-            <Amount variant="title" fittingLength={10}>
+            <Amount
+              variant="title"
+              fittingLength={(width - 2 * spacing.md) / TOTAL_CHARACTER_WIDTH}
+            >
               {totalText}
             </Amount>
             {!!comparisonText && (

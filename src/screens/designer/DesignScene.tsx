@@ -5,7 +5,10 @@ import { useAppSelector } from '../../store/hooks';
 import { useDesign, useEditDesign, type DesignProps } from './useDesign';
 
 export type DesignSceneProps = DesignProps &
-  Pick<ComponentProps<typeof SceneView>, 'focus' | 'topInset' | 'selectedItemId' | 'onSelectItem'>;
+  Pick<
+    ComponentProps<typeof SceneView>,
+    'focus' | 'topInset' | 'isBottomCovered' | 'selectedItemId' | 'onSelectItem'
+  >;
 
 /** Connects the scene to the store, so that an edit re-renders nothing around it. */
 export function DesignScene({ projectId, ...viewProps }: DesignSceneProps): ReactNode {

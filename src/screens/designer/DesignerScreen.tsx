@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FieldScrollView } from '../../components/FieldScrollView';
 import { KeyboardAvoidingArea } from '../../components/KeyboardAvoidingArea';
@@ -13,6 +13,7 @@ import { DesignerTabs, type DesignerTab } from './DesignerTabs';
 import { EdgeTab } from './edge/EdgeTab';
 import { EditMessage } from './EditMessage';
 import { ItemsTab } from './items/ItemsTab';
+import { SIDE_PANEL_WIDTH, useIsSideBySide } from './panelLayout';
 import { RoomTab } from './room/RoomTab';
 import { ShadeTab } from './shade/ShadeTab';
 import { SinkTab } from './sink/SinkTab';
@@ -21,14 +22,12 @@ import { UpstandTab } from './upstand/UpstandTab';
 import type { DesignProps } from './useDesign';
 import { WallStatusBar } from './WallStatusBar';
 
-const MIN_SIDE_BY_SIDE_WIDTH = 720;
-
 export function DesignerScreen({ route }: StaticScreenProps<DesignProps>): ReactNode {
   const { projectId } = route.params;
   const dispatch = useAppDispatch();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isSideBySide = useWindowDimensions().width >= MIN_SIDE_BY_SIDE_WIDTH;
+  const isSideBySide = useIsSideBySide();
   const [tab, setTab] = useState<DesignerTab>('size');
   const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
 
@@ -121,6 +120,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     right: 0,
     backgroundColor: colors.surface,
   },
-  sidePanel: { width: 380, backgroundColor: colors.surface },
+  sidePanel: { width: SIDE_PANEL_WIDTH, backgroundColor: colors.surface },
   tabContent: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
 }));

@@ -5,9 +5,10 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
 import { sizes, spacing } from '../../components/theme';
+import { useAppSelector } from '../../store/hooks';
 import { DesignerHeader } from './DesignerHeader';
 import { DesignScene, type DesignSceneProps } from './DesignScene';
-import { WarningsButton } from './WarningsButton';
+import { selectWarningSummary, WarningsButton } from './WarningsButton';
 
 interface DesignerStageProps extends Omit<DesignSceneProps, 'topInset'> {
   /** The height at the bottom that the panel or the home bar covers. */
@@ -18,6 +19,7 @@ interface DesignerStageProps extends Omit<DesignSceneProps, 'topInset'> {
 export function DesignerStage({ bottomInset, ...sceneProps }: DesignerStageProps): ReactNode {
   const { projectId } = sceneProps;
   const navigation = useNavigation();
+  const warningSummary = useAppSelector(state => selectWarningSummary(state, projectId));
   const headerTop = useSafeAreaInsets().top + spacing.sm;
   const [hasRoomForControls, setHasRoomForControls] = useState(true);
   const minHeight = headerTop + sizes.touchTarget + bottomInset;
@@ -29,7 +31,11 @@ export function DesignerStage({ bottomInset, ...sceneProps }: DesignerStageProps
 
   return (
     <>
-      <DesignScene {...sceneProps} topInset={headerTop + sizes.touchTarget} />
+      <DesignScene
+        {...sceneProps}
+        isBottomCovered={warningSummary !== null}
+        topInset={headerTop + sizes.touchTarget}
+      />
       <View onLayout={handleLayout} style={styles.overlay}>
         <View
           style={[
@@ -47,7 +53,7 @@ export function DesignerStage({ bottomInset, ...sceneProps }: DesignerStageProps
               label="Full screen"
               onPress={() => navigation.navigate('FullScene', { projectId })}
             />
-            <WarningsButton projectId={projectId} />
+            <WarningsButton projectId={projectId} summary={warningSummary} />
           </View>
         </View>
       </View>

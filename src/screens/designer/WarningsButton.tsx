@@ -4,13 +4,12 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { getDiscontinuedMessages } from '../../domain/project';
 import { listFitWarnings } from '../../domain/warnings';
 import { selectDesign, selectEditContext } from '../../store/designer/selectors';
-import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/types';
 import { FloatingPill } from './FloatingPill';
 import type { DesignProps } from './useDesign';
 import { WarningsSheet } from './WarningsSheet';
 
-function selectWarningSummary(state: RootState, projectId: string): string | null {
+export function selectWarningSummary(state: RootState, projectId: string): string | null {
   const project = selectDesign(state, projectId);
   const context = selectEditContext(state);
   const titles = [
@@ -20,8 +19,10 @@ function selectWarningSummary(state: RootState, projectId: string): string | nul
   return titles.length > 1 ? `${titles.length} warnings` : (titles[0] ?? null);
 }
 
-export function WarningsButton({ projectId }: DesignProps): ReactNode {
-  const summary = useAppSelector(state => selectWarningSummary(state, projectId));
+export function WarningsButton({
+  projectId,
+  summary,
+}: DesignProps & { summary: string | null }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   useAnnouncement(summary);
   return (

@@ -10,11 +10,12 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectPricing, selectUnitPriceFormatter } from '../../../store/settings/selectors';
 import { ControlGroup } from '../ControlGroup';
 import { listChoices } from '../listChoices';
-import { estimatePriceWidth, OptionRow, optionStyles } from '../OptionRow';
+import { OptionGrid } from '../OptionGrid';
+import { estimatePriceWidth, optionStyles } from '../OptionRow';
 import { useDesign, useEditDesign, type DesignProps } from '../useDesign';
 import { EdgeThumbnail } from './EdgeThumbnail';
 
-const MIN_CARD_WIDTH = 112;
+const MIN_CARD_WIDTH = 128;
 const CARD_PADDING_WIDTH = 22;
 
 export function EdgeTab({ projectId }: DesignProps): ReactNode {
@@ -28,7 +29,7 @@ export function EdgeTab({ projectId }: DesignProps): ReactNode {
     `${formatUnitPrice(getEdgePrice(edge, pricing).unitPrice)}/m`;
   return (
     <>
-      <OptionRow
+      <OptionGrid
         label="Edge profile"
         options={choices}
         selectedId={edgeProfileId}

@@ -11,7 +11,8 @@ import { INTERIOR_MODELS, type InteriorModelId } from '../../../domain/room/inte
 import { editProject } from '../../../store/designer/thunks';
 import { useAppDispatch } from '../../../store/hooks';
 import { ControlGroup } from '../ControlGroup';
-import { OptionRow, optionStyles } from '../OptionRow';
+import { OptionGrid } from '../OptionGrid';
+import { optionStyles } from '../OptionRow';
 import { useDesign, useEditDesign, type DesignProps } from '../useDesign';
 import { CabinetWidthField } from './CabinetWidthField';
 import { ItemThumbnail } from './ItemThumbnail';
@@ -68,7 +69,7 @@ export function ItemsTab({ projectId, selectedItemId, onSelectItem }: ItemsTabPr
         value={kind}
         onChange={changeKind}
       />
-      <OptionRow
+      <OptionGrid
         key={kind}
         label={ITEM_KIND_LABELS[kind]}
         options={models}

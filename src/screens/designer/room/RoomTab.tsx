@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { FLOOR_FINISHES, WALL_FINISHES } from '../../../domain/room/finishes';
 import { GroupLabel } from '../ControlGroup';
-import { OptionRow } from '../OptionRow';
+import { OptionGrid } from '../OptionGrid';
 import { SWATCH_OPTION_WIDTH, SwatchOption } from '../SwatchOption';
 import { useDesign, useEditDesign, type DesignProps } from '../useDesign';
 
@@ -15,7 +15,7 @@ export function RoomTab({ projectId }: DesignProps): ReactNode {
   return surfaces.map(({ label, finishes, selectedId }) => (
     <Fragment key={label}>
       <GroupLabel>{label}</GroupLabel>
-      <OptionRow
+      <OptionGrid
         label={label}
         options={finishes}
         selectedId={selectedId}

@@ -9,7 +9,7 @@ import { chooseShade } from '../../../store/designer/thunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectSettings } from '../../../store/settings/selectors';
 import { ControlGroup } from '../ControlGroup';
-import { OptionRow } from '../OptionRow';
+import { OptionGrid } from '../OptionGrid';
 import { SWATCH_OPTION_WIDTH, SwatchOption } from '../SwatchOption';
 import { useDesignField, useEditDesign, type DesignProps } from '../useDesign';
 
@@ -69,7 +69,7 @@ export function QuickShades({ projectId }: DesignProps): ReactNode {
           {LISTS[listName].emptyText}
         </Text>
       ) : (
-        <OptionRow
+        <OptionGrid
           key={listName}
           label="Shade"
           options={listedShades}

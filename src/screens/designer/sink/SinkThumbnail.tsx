@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, Rect } from 'react-native-svg';
 import { Swatch } from '../../../components/Swatch';
-import { useTheme } from '../../../components/theme';
+import { lightColors } from '../../../components/theme/tokens';
 import type { SinkModel } from '../../../domain/collection';
 import { getBodyOutline } from '../../../domain/geometry';
 
@@ -10,10 +10,11 @@ const HEIGHT = 44;
 const RIM_WIDTH = 4;
 /** Sinks up to this width are drawn at one scale, so that their sizes can be compared. */
 const FULL_WIDTH_MM = 520;
+/** A sink is white in both themes. */
+const colors = lightColors;
 
 /** The maker's image, or else the sink from above. */
 export function SinkThumbnail({ model }: { model: SinkModel }): ReactNode {
-  const { colors } = useTheme();
   if (model.imageUrl) {
     return <Swatch imageReference={model.imageUrl} size={SIZE} />;
   }
