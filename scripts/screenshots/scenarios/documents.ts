@@ -67,6 +67,9 @@ export const DOCUMENT_SCENARIOS: Scenario[] = [
       await pressButtons(page, 'Send');
       await page.getByRole('heading', { name: 'Queued' }).waitFor();
       await capture('queued');
+      await pressButtons(page, /^Cancel the email/);
+      await capture('cancel');
+      await pressButtons(page, 'Keep it');
       await page.evaluate(() => {
         const message = 'Too many emails. Try again in 12 minutes.';
         const { endpoint } = window.preview.services;

@@ -38,6 +38,8 @@ export const QUOTE_SCENARIOS: Scenario[] = [
       await capture('send');
       await pressButtons(page, 'Back', /^Revision 1/);
       await capture('revision');
+      await pressButtons(page, /^Line 2/);
+      await capture('issued-drawing');
     },
   },
   {
