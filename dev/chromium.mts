@@ -1,6 +1,7 @@
-import { type Browser, chromium, type LaunchOptions } from '@playwright/test';
+import { chromium, type Browser, type LaunchOptions, type Page } from '@playwright/test';
 import which from 'which';
 
+const POINTS_PER_INCH = 72;
 const EXECUTABLE_NAMES = [
   'chromium',
   'chromium-browser',
@@ -21,4 +22,11 @@ export function findChromiumPath(): string {
 
 export function launchChromium(options: LaunchOptions = {}): Promise<Browser> {
   return chromium.launch({ executablePath: findChromiumPath(), ...options });
+}
+
+export function printPage(page: Page, widthPt: number, heightPt: number): Promise<Buffer> {
+  return page.pdf({
+    width: `${widthPt / POINTS_PER_INCH}in`,
+    height: `${heightPt / POINTS_PER_INCH}in`,
+  });
 }

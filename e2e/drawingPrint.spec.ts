@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect, test, type Page } from '@playwright/test';
 import fc from 'fast-check';
+import { printPage } from '../dev/chromium.mts';
 import {
   createCrowdedDocumentOptions,
   createDocumentOptions,
@@ -35,7 +36,7 @@ async function loadDocument(page: Page, printDocument: PrintDocument): Promise<v
 async function printPdf(page: Page, printDocument: PrintDocument): Promise<Buffer> {
   const { widthPt, heightPt } = PAPERS[printDocument.paperSize];
   await loadDocument(page, printDocument);
-  return page.pdf({ width: `${widthPt / 72}in`, height: `${heightPt / 72}in` });
+  return printPage(page, widthPt, heightPt);
 }
 
 /** Returns each page's text boxes in points, widened away from their anchors. */

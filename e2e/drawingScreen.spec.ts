@@ -18,7 +18,7 @@ test.beforeEach(async ({ page, launchApp }) => {
     settings: { displayUnit: 'in' },
   });
   await launchApp({ storageEntries });
-  await page.getByRole('button', { name: /^Hotel 2F,/ }).click();
+  await pressButton(page, /^Hotel 2F,/);
   await pressButton(page, 'Drawing');
 });
 

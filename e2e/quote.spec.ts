@@ -1,10 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import bundle from '../collection/bundle.json';
 import { createTestProjectWithSink } from '../dev/fixtures/project';
 import { createQuoteEntries, createTestQuote, createTestQuoteLine } from '../dev/fixtures/quote';
+import { SAMPLE_COLLECTION } from '../dev/fixtures/sampleCollection';
 import { createStorageEntries } from '../dev/fixtures/storageEntries';
-import { collectionSchema } from '../src/domain/collection';
 import { DEFAULT_PRICING_SETTINGS } from '../src/domain/pricing';
 import { createProjectFromTemplate, PROJECT_TEMPLATES } from '../src/domain/templates';
 import { fillField, pressButton } from './support/actions';
@@ -28,7 +27,7 @@ const HOTEL_LINES = [
   { quantity: 2, design: { name: 'Accessible room', lengthMm: 1219, depthMm: 533 } },
 ];
 
-// Worked out from the price rules without the app. Stone is 5000/m², with a 100 mm back upstand at
+// Calculated from the price rules without the app. Stone is 5000/m², with a 100 mm back upstand at
 // 800/m and a front edge at 1000/m. A sink costs 3200 + 600, and the coefficient is 1.35.
 //   Standard    (4016.605 + 975.2 + 1219 + 3800) × 1.35 = 13,514.59, × 40 = 540,583.60
 //   Suite       (5021.580 + 1219.2 + 1524 + 7600) × 1.35 = 20,742.45, × 6 = 124,454.70
@@ -95,18 +94,17 @@ test('emails a 48-room hotel as one PDF with its totals and three drawings', asy
   expect(pdf.text).not.toMatch(/coefficient|1\.35/i);
 });
 
-test('exports 100 furnished tops in 100 shades as a PDF under 5 MB with no stray page', async ({
+test('exports 100 furnished tops in 100 shades as a PDF under 5 MB with no extra page', async ({
   page,
   launchApp,
 }) => {
-  const collection = collectionSchema.parse({ ...bundle.manifest, ...bundle });
   const templates = PROJECT_TEMPLATES.filter(template => template.sink);
-  const projects = collection.shades.slice(0, 100).map((shade, index) => ({
+  const projects = SAMPLE_COLLECTION.shades.slice(0, 100).map((shade, index) => ({
     ...createProjectFromTemplate(templates[index % templates.length]!, {
       id: shade.id,
       name: `Room ${index + 101}`,
       createdAt: '2027-01-10T09:00:00.000Z',
-      collection,
+      collection: SAMPLE_COLLECTION,
     }),
     shadeId: shade.id,
   }));

@@ -3,9 +3,7 @@ import { json } from 'node:stream/consumers';
 import type { Browser } from '@playwright/test';
 import type { Plugin, PreviewServer, ViteDevServer } from 'vite';
 import type { PdfRequest } from '../../src/services/types';
-import { launchChromium } from '../chromium.mts';
-
-const POINTS_PER_INCH = 72;
+import { launchChromium, printPage } from '../chromium.mts';
 
 /** Serves `POST /print`, which prints a `PdfRequest` with Chromium as a phone's web view does. */
 export function createPrintPlugin(): Plugin {
@@ -18,10 +16,7 @@ export function createPrintPlugin(): Plugin {
     const page = await (await browserPromise).newPage({ offline: true });
     try {
       await page.setContent(html);
-      return await page.pdf({
-        width: `${pageWidthPt / POINTS_PER_INCH}in`,
-        height: `${pageHeightPt / POINTS_PER_INCH}in`,
-      });
+      return await printPage(page, pageWidthPt, pageHeightPt);
     } finally {
       await page.close();
     }

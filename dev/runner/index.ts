@@ -1,4 +1,4 @@
-import concurrently from 'concurrently';
+import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 import { findChromiumPath } from '../chromium.mts';
 import { isPortOpen, waitForPort } from './ports';
 import {
@@ -47,7 +47,11 @@ function prepareServer(): void {
   runPython(['server/manage.py', 'publish_collection', 'collection']);
 }
 
-function defineCommands(commands: Record<string, string>, cwd: string, env: NodeJS.ProcessEnv) {
+function defineCommands(
+  commands: Record<string, string>,
+  cwd: string,
+  env: NodeJS.ProcessEnv,
+): ConcurrentlyCommandInput[] {
   return Object.entries(commands).map(([name, command]) => ({ name, command, cwd, env }));
 }
 

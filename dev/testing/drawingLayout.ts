@@ -33,15 +33,15 @@ function measureTextNode({ attributes }: SvgNode, text: string): TextBox {
 }
 
 function transformBox(box: TextBox, transform: string): TextBox {
-  const [first = 0, second = 0, third = 0] = (transform.match(/-?[\d.]+(e-?\d+)?/g) ?? []).map(
-    Number,
-  );
+  const values = (transform.match(/-?[\d.]+(e-?\d+)?/g) ?? []).map(Number);
   if (transform.startsWith('rotate(-90')) {
-    const x = second + box.y - third;
-    const y = third + second - box.x - box.width;
+    const [, centerX = 0, centerY = 0] = values;
+    const x = centerX + box.y - centerY;
+    const y = centerY + centerX - box.x - box.width;
     return { ...box, x, y, width: box.height, height: box.width };
   }
-  return { ...box, x: box.x + first, y: box.y + second };
+  const [deltaX = 0, deltaY = 0] = values;
+  return { ...box, x: box.x + deltaX, y: box.y + deltaY };
 }
 
 /** Reads the box of each line of text back from the nodes, through their transforms. */
@@ -55,7 +55,7 @@ export function listTextBoxes(nodes: readonly SvgNode[]): TextBox[] {
   );
 }
 
-function intersect(first: ViewBox, second: ViewBox): boolean {
+function doBoxesOverlap(first: ViewBox, second: ViewBox): boolean {
   return (
     first.x + TOLERANCE < second.x + second.width &&
     second.x + TOLERANCE < first.x + first.width &&
@@ -64,7 +64,7 @@ function intersect(first: ViewBox, second: ViewBox): boolean {
   );
 }
 
-function contains(outer: ViewBox, inner: ViewBox): boolean {
+function containsBox(outer: ViewBox, inner: ViewBox): boolean {
   return (
     outer.x - TOLERANCE <= inner.x &&
     outer.y - TOLERANCE <= inner.y &&
@@ -76,10 +76,10 @@ function contains(outer: ViewBox, inner: ViewBox): boolean {
 /** Describes each pair of `boxes` that overlap, and each box that leaves `bounds`. */
 export function listLayoutFaults(boxes: readonly TextBox[], bounds: ViewBox): string[] {
   return boxes.flatMap((box, index) => [
-    ...(contains(bounds, box) ? [] : [`"${box.text}" is out of bounds`]),
+    ...(containsBox(bounds, box) ? [] : [`"${box.text}" is out of bounds`]),
     ...boxes
       .slice(index + 1)
-      .filter(other => intersect(box, other))
+      .filter(other => doBoxesOverlap(box, other))
       .map(other => `"${box.text}" overlaps "${other.text}"`),
   ]);
 }

@@ -1,9 +1,9 @@
 import type { Project } from '../../src/domain/project';
+import { AUTOSAVE_DELAY_MS } from '../../src/store/designer/autosave';
+import { getRecordKey } from '../../src/store/persistence/recordTable';
 import type { FakeServices } from '../fakes';
 import type { LaunchOptions } from './launchStore';
 import { advanceTime, pressButton, pressByRole, renderApp } from './renderApp';
-import { AUTOSAVE_DELAY_MS } from '../../src/store/designer/autosave';
-import { getRecordKey } from '../../src/store/persistence/recordTable';
 
 /** Launches the app with `project` saved, and opens it in the Designer at `tabName`. */
 export async function openDesigner(

@@ -1,11 +1,8 @@
 import type { Settings } from '../../src/domain/settings';
-import { getRecordKey } from '../../src/store/persistence/recordTable';
-import { SETTINGS_RECORD_ID } from '../../src/store/settings/table';
 import type { FakeServices } from '../fakes';
+import { SETTINGS_KEY } from '../fixtures/storageEntries';
 import type { LaunchOptions } from './launchStore';
 import { pressButton, pressByRole, renderApp } from './renderApp';
-
-const SETTINGS_KEY = getRecordKey('settings', SETTINGS_RECORD_ID);
 
 /** Launches the app, opens the Settings tab, and presses the row named `rowName`, if any. */
 export async function openSettings(

@@ -4,11 +4,11 @@ import { selectSortedSends } from '../../src/store/outbox/selectors';
 import { enqueueSend, type SendDraft } from '../../src/store/outbox/thunks';
 import type { FakeServices } from '../fakes';
 import { createTestProject } from '../fixtures/project';
-import { launchStore } from './launchStore';
-
-type LaunchedStore = Awaited<ReturnType<typeof launchStore>>;
+import type { LaunchedStore } from './launchStore';
 
 export const ONE_HOUR_MS = 3_600_000;
+/** Limits an endpoint mode to uploads. */
+export const UPLOADS = { match: 'POST /send' };
 
 /** Enqueues the drawing of `createTestProject()`, and resolves to the send's id. */
 export function enqueueTestSend(
@@ -33,10 +33,6 @@ export async function runTestSend(app: LaunchedStore, durationMs: number): Promi
   const sendId = await enqueueTestSend(app);
   await jest.advanceTimersByTimeAsync(durationMs);
   return sendId;
-}
-
-export function restartStore({ services }: LaunchedStore): Promise<LaunchedStore> {
-  return launchStore({ services: services.restart() });
 }
 
 export function getLatestSend({ store }: LaunchedStore): EmailSend | undefined {

@@ -101,7 +101,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
 
 describe('selection', () => {
-  it('selects the tapped item', () => {
+  test('selects the tapped item', () => {
     const { onSelectItem } = renderScene();
 
     tap(getCenter('Halo mirror'));
@@ -109,7 +109,7 @@ describe('selection', () => {
     expect(onSelectItem).toHaveBeenCalledWith(MIRROR_ID);
   });
 
-  it('clears the selection when the wall is tapped', () => {
+  test('clears the selection when the wall is tapped', () => {
     const { onSelectItem } = renderScene({ selectedItemId: MIRROR_ID });
 
     tap({ x: 10, y: 10 });
@@ -117,7 +117,7 @@ describe('selection', () => {
     expect(onSelectItem).toHaveBeenCalledWith(null);
   });
 
-  it('removes the selected item with its button', () => {
+  test('removes the selected item with its button', () => {
     const { onRemoveItem } = renderScene({ selectedItemId: MIRROR_ID });
 
     fireEvent.press(screen.getByRole('button', { name: 'Remove Halo mirror' }));
@@ -127,7 +127,7 @@ describe('selection', () => {
 });
 
 describe('dragging', () => {
-  it('reports one move at the end of a drag', () => {
+  test('reports one move at the end of a drag', () => {
     const { onMoveItem } = renderScene();
 
     drag('Halo mirror', [-10, -20, -30]);
@@ -135,7 +135,7 @@ describe('dragging', () => {
     expect(onMoveItem.mock.calls).toEqual([[MIRROR_ID, expect.any(Number)]]);
   });
 
-  it("stops an item at the room's bound", () => {
+  test("stops an item at the room's bound", () => {
     const { onMoveItem } = renderScene();
 
     drag('Halo mirror', [-500]);
@@ -143,7 +143,7 @@ describe('dragging', () => {
     expect(onMoveItem).toHaveBeenCalledWith(MIRROR_ID, -900);
   });
 
-  it('stops the sink 50 mm from the end', () => {
+  test('stops the sink 50 mm from the end', () => {
     const { onMoveSinks } = renderScene({ focus: 'sink' });
 
     drag('Sink', [300]);
@@ -151,7 +151,7 @@ describe('dragging', () => {
     expect(onMoveSinks).toHaveBeenCalledWith(650);
   });
 
-  it('snaps the sink to the centre with a haptic', () => {
+  test('snaps the sink to the centre with a haptic', () => {
     const project = createFurnishedProject({ sinkLeftMm: 250 });
     const { onMoveSinks, triggerLightImpact } = renderScene({ project, focus: 'sink' });
 
@@ -161,7 +161,7 @@ describe('dragging', () => {
     expect(triggerLightImpact).toHaveBeenCalledTimes(1);
   });
 
-  it('reports nothing for a cancelled drag', () => {
+  test('reports nothing for a cancelled drag', () => {
     const { onMoveItem } = renderScene();
 
     drag('Halo mirror', [40], State.CANCELLED);
@@ -171,7 +171,7 @@ describe('dragging', () => {
 });
 
 describe('screen reader actions', () => {
-  it('moves an item 25 mm to the right on increment', () => {
+  test('moves an item 25 mm to the right on increment', () => {
     const { onMoveItem } = renderScene();
 
     performAction('Halo mirror', 'increment');
@@ -179,7 +179,7 @@ describe('screen reader actions', () => {
     expect(onMoveItem).toHaveBeenCalledWith(MIRROR_ID, 25);
   });
 
-  it('moves the sink 25 mm to the left on decrement', () => {
+  test('moves the sink 25 mm to the left on decrement', () => {
     const { onMoveSinks } = renderScene();
 
     performAction('Sink', 'decrement');
@@ -187,7 +187,7 @@ describe('screen reader actions', () => {
     expect(onMoveSinks).toHaveBeenCalledWith(325);
   });
 
-  it('removes an item', () => {
+  test('removes an item', () => {
     const { onRemoveItem } = renderScene();
 
     performAction('Halo mirror', 'remove');
@@ -197,13 +197,13 @@ describe('screen reader actions', () => {
 });
 
 describe('dimensions', () => {
-  it('shows the length in the display unit for the size focus', () => {
+  test('shows the length in the display unit for the size focus', () => {
     renderScene({ focus: 'size', displayUnit: 'in' });
 
     expect(screen.getByText('47 1/4"', HIDDEN)).toBeOnTheScreen();
   });
 
-  it('shows both offsets for the sink focus', () => {
+  test('shows both offsets for the sink focus', () => {
     renderScene({ project: createFurnishedProject({ sinkLeftMm: 300 }), focus: 'sink' });
 
     expect(screen.getAllByText(/^\d+$/, HIDDEN).map(label => label.props.children)).toEqual([
@@ -212,7 +212,7 @@ describe('dimensions', () => {
     ]);
   });
 
-  it('shows no dimension in the overview', () => {
+  test('shows no dimension in the overview', () => {
     renderScene({ focus: 'overview' });
 
     expect(screen.queryByText(/\d/, HIDDEN)).toBeNull();
@@ -220,7 +220,7 @@ describe('dimensions', () => {
 });
 
 describe('rendering cost', () => {
-  it.each(['size', 'edge', 'sink', 'items', 'overview'] as const)(
+  test.each(['size', 'edge', 'sink', 'items', 'overview'] as const)(
     'draws a furnished 3000 mm top with four sinks in at most 300 SVG elements in the %s focus',
     focus => {
       const project = editTestProject(
@@ -237,7 +237,7 @@ describe('rendering cost', () => {
     },
   );
 
-  it('repaints only the outlines of the top and the cabinet in a length edit', () => {
+  test('repaints only the outlines of the top and the cabinet in a length edit', () => {
     const project = createFurnishedProject({ lengthMm: 1120, sinkLeftMm: 200 });
     const { update } = renderScene({ project, focus: 'size' });
     const listPaintedParts = recordPaintedParts();
@@ -251,7 +251,7 @@ describe('rendering cost', () => {
     ]);
   });
 
-  it('repaints nothing when a dropped sink is committed', () => {
+  test('repaints nothing when a dropped sink is committed', () => {
     const project = createFurnishedProject();
     const { update } = renderScene({ project, focus: 'sink' });
     const listPaintedParts = recordPaintedParts();
@@ -263,7 +263,7 @@ describe('rendering cost', () => {
     expect(listPaintedParts()).toEqual([]);
   });
 
-  it('shows live offsets during a sink drag without rendering a layer', () => {
+  test('shows live offsets during a sink drag without rendering a layer', () => {
     renderScene();
     const listPaintedParts = recordPaintedParts();
     const { x, y } = getCenter('Sink');

@@ -13,11 +13,11 @@ function renderWithHeights(heights: number[]) {
 }
 
 describe('useSettledSize', () => {
-  it('keeps its height while the view shrinks', () => {
+  test('keeps its height while the view shrinks', () => {
     expect(renderWithHeights([420, 380, 300]).current.height).toBe(420);
   });
 
-  it('takes the last height once the layout has settled', () => {
+  test('takes the last height once the layout has settled', () => {
     const result = renderWithHeights([420, 380, 300]);
 
     act(() => jest.runAllTimers());
@@ -25,7 +25,7 @@ describe('useSettledSize', () => {
     expect(result.current.height).toBe(300);
   });
 
-  it('takes the largest height as soon as the view grows again', () => {
+  test('takes the largest height as soon as the view grows again', () => {
     const result = renderWithHeights([420, 200]);
     act(() => jest.runAllTimers());
 
@@ -38,7 +38,7 @@ describe('useSettledSize', () => {
     expect(result.current.height).toBe(420);
   });
 
-  it('ignores the zero height of a covered screen', () => {
+  test('ignores the zero height of a covered screen', () => {
     expect(renderWithHeights([420, 0]).current.height).toBe(420);
   });
 });

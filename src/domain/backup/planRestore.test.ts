@@ -1,7 +1,11 @@
 import { createBackupText, createUserData } from '../../../dev/fixtures/backup';
 import { createTestCollection, createTestShade } from '../../../dev/fixtures/collection';
 import { createTestProject } from '../../../dev/fixtures/project';
-import { createTestQuote, createTestRevision } from '../../../dev/fixtures/quote';
+import {
+  createTestQuote,
+  createTestRevision,
+  createTestServiceLine,
+} from '../../../dev/fixtures/quote';
 import { createTestCustomSink, createTestSettings } from '../../../dev/fixtures/settings';
 import { exceedsPriceLimit, planRestore, type DeviceData } from './planRestore';
 import type { UserData } from './schema';
@@ -10,7 +14,7 @@ const EUROS = { currency: 'EUR', exchangeRate: '0.5' };
 const OWN_SETTINGS = createTestSettings({ coefficient: '1.2', cutoutPrice: '700' });
 const COMPANY = { name: 'Ana Stone', address: 'Porto', phone: '', email: '', taxId: 'PT1' };
 const QUOTE_WITH_SERVICE = createTestQuote({
-  serviceLines: [{ id: 'delivery', label: 'Delivery', amount: '50' }],
+  serviceLines: [createTestServiceLine('50')],
 });
 
 function planTestRestore(backupData: Partial<UserData>, device: Partial<DeviceData> = {}) {

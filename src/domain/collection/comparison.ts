@@ -18,10 +18,8 @@ export function suggestComparedShades(
     ...findShades([currentShadeId]),
     ...getActiveRecords(findShades(preferredShadeIds)),
   ]);
-  return preferredShades.size >= COMPARED_SHADE_COUNT.min
-    ? [...preferredShades].slice(0, COMPARED_SHADE_COUNT.max)
-    : [...new Set([...preferredShades, ...getActiveRecords(shades)])].slice(
-        0,
-        COMPARED_SHADE_COUNT.min,
-      );
+  const { min, max } = COMPARED_SHADE_COUNT;
+  return preferredShades.size >= min
+    ? [...preferredShades].slice(0, max)
+    : [...new Set([...preferredShades, ...getActiveRecords(shades)])].slice(0, min);
 }

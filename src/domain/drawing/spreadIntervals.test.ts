@@ -7,7 +7,7 @@ function spreadCenters(centers, max) {
   );
 }
 
-test('leaves intervals that have room where they are', () => {
+test('leaves intervals that do not overlap where they are', () => {
   expect(spreadCenters([20, 60], 100)).toEqual([20, 60]);
 });
 

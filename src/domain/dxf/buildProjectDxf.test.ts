@@ -159,22 +159,40 @@ test('lays upstands and build-up strips flat, at their cut sizes, on their own l
   ]);
 });
 
-test('every design has closed contours, no open line, and no line that two contours share', () => {
-  fc.assert(
-    fc.property(createDocumentOptionsArbitrary(), ({ project, collection }) => {
-      const { entities } = parseProjectDxf(project, collection);
+describe('in every design', () => {
+  function assertForEveryDesign(assertContours) {
+    fc.assert(
+      fc.property(createDocumentOptionsArbitrary(), ({ project, collection }) => {
+        const { entities } = parseProjectDxf(project, collection);
+        assertContours(
+          entities.filter(({ type }) => !['TEXT', 'CIRCLE', 'ELLIPSE'].includes(type)),
+        );
+      }),
+      { seed: 5, numRuns: 100 },
+    );
+  }
 
-      const polylines = entities.filter(
-        ({ type }) => !['TEXT', 'CIRCLE', 'ELLIPSE'].includes(type),
-      );
-      const points = polylines.flatMap(listPoints);
-      const parts = polylines.filter(({ layer }) => layer !== 'CUTOUTS').map(getBounds);
+  test('each contour is closed', () => {
+    assertForEveryDesign(polylines => {
       expect(polylines.every(polyline => polyline.shape)).toBe(true);
+    });
+  });
+
+  test('no vertex is repeated', () => {
+    assertForEveryDesign(polylines => {
+      const points = polylines.flatMap(listPoints);
+
       expect(new Set(points).size).toBe(points.length);
+    });
+  });
+
+  test('no two parts touch', () => {
+    assertForEveryDesign(polylines => {
+      const parts = polylines.filter(({ layer }) => layer !== 'CUTOUTS').map(getBounds);
+
       expect(parts.slice(1).every((part, index) => part.front > parts[index].back)).toBe(true);
-    }),
-    { seed: 5, numRuns: 100 },
-  );
+    });
+  });
 });
 
 test('keeps Cyrillic and Chinese in a note', () => {

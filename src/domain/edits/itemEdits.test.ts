@@ -1,8 +1,8 @@
-import { createTestCollection } from '../../../dev/fixtures/collection';
 import {
   createTestProject,
   createTestProjectWithSink,
   editTestProject,
+  TEST_EDIT_CONTEXT,
 } from '../../../dev/fixtures/project';
 import { getItemWidth } from '../room/placement';
 import { applyProjectEdit } from '.';
@@ -89,7 +89,7 @@ test('refuses a 21st item', () => {
   const result = applyProjectEdit(
     project,
     { type: 'addItem', modelId: 'shelf-oak' },
-    { collection: createTestCollection(), displayUnit: 'mm' },
+    TEST_EDIT_CONTEXT,
   );
   expect(result).toEqual({ project, message: 'A project can have up to 20 items.' });
 });

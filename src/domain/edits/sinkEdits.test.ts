@@ -1,13 +1,11 @@
-import { createTestCollection } from '../../../dev/fixtures/collection';
 import {
   createTestProject,
   createTestProjectWithSink,
   editTestProject,
+  TEST_EDIT_CONTEXT,
 } from '../../../dev/fixtures/project';
 import { getBlockingMessage } from '../project';
 import { applyProjectEdit } from '.';
-
-const context = { collection: createTestCollection(), displayUnit: 'mm' } as const;
 
 function setLength(project, valueMm) {
   return editTestProject(project, [{ type: 'setLength', valueMm }]);
@@ -38,7 +36,9 @@ test('takes the mount that the chosen model has', () => {
 
 test('refuses a model that does not fit', () => {
   const project = createTestProject({ depthMm: 350 });
-  expect(applyProjectEdit(project, { type: 'setSinkModel', sinkId: 'linea-50' }, context)).toEqual({
+  expect(
+    applyProjectEdit(project, { type: 'setSinkModel', sinkId: 'linea-50' }, TEST_EDIT_CONTEXT),
+  ).toEqual({
     project,
     message: 'Sink does not fit this top',
   });
@@ -55,7 +55,7 @@ test('clamps an offset to leave 50 mm on the other side', () => {
   const result = applyProjectEdit(
     createTestProjectWithSink(),
     { type: 'setSinkOffset', side: 'right', valueMm: 900 },
-    context,
+    TEST_EDIT_CONTEXT,
   );
   expect(result).toMatchObject({
     project: { sinkLeftMm: 50 },
@@ -113,6 +113,6 @@ describe('a change of length', () => {
     const project = setLength(setLength(createTestProjectWithSink(), 400), 1200);
 
     expect(project).toMatchObject({ sinkId: 'linea-50', sinkLeftMm: 350 });
-    expect(getBlockingMessage(project, context.collection)).toBeNull();
+    expect(getBlockingMessage(project, TEST_EDIT_CONTEXT.collection)).toBeNull();
   });
 });

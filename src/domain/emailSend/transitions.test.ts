@@ -11,7 +11,7 @@ test('dates a sent email by its acceptance, not by the poll that reports it', ()
   expect(send.sentAt).toBe(ACCEPTED_AT);
 });
 
-test('words a failed delivery whose reason the server no longer has', () => {
+test('gives a default message to a failed delivery whose reason the server no longer has', () => {
   const send = applyDeliveryStatus(ACCEPTED_SEND, { status: 'failed', error: null }, NEXT_DAY);
 
   expect(send.error).toBe('The email could not be delivered.');

@@ -1,6 +1,10 @@
 import { createTestCollection } from '../../../dev/fixtures/collection';
 import { createTestProject, createTestProjectWithSink } from '../../../dev/fixtures/project';
-import { createTestQuote, createTestQuoteLine } from '../../../dev/fixtures/quote';
+import {
+  createTestQuote,
+  createTestQuoteLine,
+  createTestServiceLine,
+} from '../../../dev/fixtures/quote';
 import { DEFAULT_PRICING_SETTINGS } from '../pricing';
 import { priceQuote } from '.';
 
@@ -26,7 +30,7 @@ test('replaces the coefficient in the settings with that of the quote', () => {
 });
 
 test('does not apply the coefficient to a service line', () => {
-  const serviceLines = [{ id: 'delivery', label: 'Delivery', amount: '100' }];
+  const serviceLines = [createTestServiceLine('100')];
 
   expect(priceTestQuote({ coefficient: '2', serviceLines }).totals.total.toFixed()).toBe('8500');
 });

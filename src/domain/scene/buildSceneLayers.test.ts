@@ -34,21 +34,21 @@ function getFaucetFrame(overrides: Partial<Project>) {
 }
 
 describe('buildSceneLayers', () => {
-  it('hangs a top without a cabinet on brackets', () => {
+  test('hangs a top without a cabinet on brackets', () => {
     expect(listKeys(createTestProject())).toContain('brackets');
   });
 
-  it('shows no brackets behind a cabinet that spans the top', () => {
+  test('shows no brackets behind a cabinet that spans the top', () => {
     expect(listKeys(createFurnishedProject())).not.toContain('brackets');
   });
 
-  it('draws a side wall only at a wall end', () => {
+  test('draws a side wall only at a wall end', () => {
     const keys = listKeys(createTestProject({ wallSides: ['left'] }));
 
     expect(keys.filter(key => key.endsWith('wall'))).toEqual(['left-wall']);
   });
 
-  it("places each sink at its centre, measured from the top's centre", () => {
+  test("places each sink at its centre, measured from the top's centre", () => {
     const project = createTestProjectWithSink({
       lengthMm: 2000,
       sinkCount: 2,
@@ -59,24 +59,24 @@ describe('buildSceneLayers', () => {
     expect([getLayer(project, 'sink-0').xMm, getLayer(project, 'sink-1').xMm]).toEqual([-650, 150]);
   });
 
-  it('moves a shape on the top to where the perspective would draw it', () => {
+  test('moves a shape on the top to where the perspective would draw it', () => {
     const [x, y] = projectPoint([200, TOP_HEIGHT_MM, 400]);
     const [expectedX] = projectPoint([1100, TOP_HEIGHT_MM, 400]);
 
     expect(x + 900 * (SURFACE_PARALLAX.scale + SURFACE_PARALLAX.shear * y)).toBeCloseTo(expectedX);
   });
 
-  it('outlines a sink that does not fit', () => {
+  test('outlines a sink that does not fit', () => {
     const attributes = listAttributes(createTestProjectWithSink({ depthMm: 350 }), 'sink-0');
 
     expect(attributes.map(({ stroke }) => stroke)).toContain(MISFIT_COLOR);
   });
 
-  it('does not let a sink that does not fit be dragged', () => {
+  test('does not let a sink that does not fit be dragged', () => {
     expect(getLayer(createTestProjectWithSink({ depthMm: 350 }), 'sink-0').target).toBeUndefined();
   });
 
-  it('draws the three holes of a widespread faucet', () => {
+  test('draws the three holes of a widespread faucet', () => {
     const project = createTestProjectWithSink({ faucetHolePattern: 'widespread' });
 
     const holes = paintParts(getLayer(project, 'sink-0').parts.slice(0, 1), 'test', 'full');
@@ -84,7 +84,7 @@ describe('buildSceneLayers', () => {
     expect(String(holes[0]?.attributes.d).match(/M/g)).toHaveLength(3);
   });
 
-  it('draws a faucet in front of its holes and behind a vessel', () => {
+  test('draws a faucet in front of its holes and behind a vessel', () => {
     const project = createFurnishedProject({ sinkId: 'vessel-400', sinkMount: 'vessel' }, [
       'faucet-swan',
     ]);
@@ -92,19 +92,19 @@ describe('buildSceneLayers', () => {
     expect(listKeys(project).slice(-3)).toEqual(['sink-0', 'faucet-1', 'vessel-0']);
   });
 
-  it('makes a faucet taller behind a vessel', () => {
+  test('makes a faucet taller behind a vessel', () => {
     const vesselFrame = getFaucetFrame({ sinkId: 'vessel-400', sinkMount: 'vessel' });
 
     expect(vesselFrame.height).toBeGreaterThan(getFaucetFrame({}).height + 80);
   });
 
-  it('mounts a faucet on the wall when the top has no room for holes', () => {
+  test('mounts a faucet on the wall when the top has no room for holes', () => {
     const frame = getFaucetFrame({ depthMm: 380 });
 
     expect(getBottom(frame)).toBeLessThan(projectHeight(TOP_HEIGHT_MM + 50, 0));
   });
 
-  it.each([
+  test.each([
     [330, 1],
     [1200, 2],
     [3000, 6],
@@ -116,7 +116,7 @@ describe('buildSceneLayers', () => {
     expect(String(handles?.d).match(/M/g)).toHaveLength(expectedDoorCount);
   });
 
-  it('leaves out an item whose model is unknown', () => {
+  test('leaves out an item whose model is unknown', () => {
     const placedItems = [
       { id: '1', kind: 'mirror' as const, modelId: 'missing', xMm: 0, yMm: 330 },
     ];
@@ -124,7 +124,7 @@ describe('buildSceneLayers', () => {
     expect(listKeys(createTestProject({ placedItems }))).not.toContain('mirror-1');
   });
 
-  it('changes only the top and the cabinet in a small length edit', () => {
+  test('changes only the top and the cabinet in a small length edit', () => {
     const project = createFurnishedProject({ lengthMm: 1100, sinkLeftMm: 300 });
     const editedProject = editTestProject(project, [{ type: 'setLength', valueMm: 1110 }]);
 

@@ -18,7 +18,7 @@ const WHOLE_TOP_FOCUSES: SceneFocus[] = [
 ];
 
 describe('getFocusCamera', () => {
-  it('shows the whole top in every focus but the edge, at any height of the scene', () => {
+  test('shows the whole top in every focus but the edge, at any height of the scene', () => {
     const arbitraries = [
       createProjectArbitrary(createTestCollection()),
       fc.constantFrom(...WHOLE_TOP_FOCUSES),
@@ -37,7 +37,7 @@ describe('getFocusCamera', () => {
     );
   });
 
-  it('leaves room for the offsets between the top and the buttons of a small phone', () => {
+  test('leaves room for the offsets between the top and the buttons of a small phone', () => {
     const viewport = { width: 360, height: 297, topInset: 76, bottomInset: 24 };
     const labelHeight = 28;
     const project = createTestProject();
@@ -49,7 +49,7 @@ describe('getFocusCamera', () => {
     expect(getBottom(top) + labelHeight).toBeLessThanOrEqual(buttonsTop);
   });
 
-  it('has at most 7 positions over all lengths in the size focus', () => {
+  test('has at most 7 positions over all lengths in the size focus', () => {
     const cameras = Array.from({ length: 261 }, (_, index) =>
       JSON.stringify(
         getFocusCamera(createTestProject({ lengthMm: 400 + index * 10 }), 'size', VIEWPORT),
@@ -59,15 +59,18 @@ describe('getFocusCamera', () => {
     expect(new Set(cameras).size).toBeLessThanOrEqual(7);
   });
 
-  it.each(['edge', 'upstand', 'sink'] as const)('is closer for the %s than for the room', focus => {
-    const project = createTestProject();
+  test.each(['edge', 'upstand', 'sink'] as const)(
+    'is closer for the %s than for the room',
+    focus => {
+      const project = createTestProject();
 
-    expect(getFocusCamera(project, focus, VIEWPORT).scale).toBeGreaterThan(
-      getFocusCamera(project, 'room', VIEWPORT).scale,
-    );
-  });
+      expect(getFocusCamera(project, focus, VIEWPORT).scale).toBeGreaterThan(
+        getFocusCamera(project, 'room', VIEWPORT).scale,
+      );
+    },
+  );
 
-  it('shows the left corner for the edge when only the left end is finished', () => {
+  test('shows the left corner for the edge when only the left end is finished', () => {
     const project = createTestProject({ edgeSides: ['front', 'left'] });
 
     const top = mapBoxToViewport(

@@ -6,27 +6,27 @@ const collection = createTestCollection();
 const TRACK = { startMm: 200, range: { min: -500, max: 500 }, snapsMm: [0, 30] };
 
 describe('getDraggedValue', () => {
-  it('rounds to whole millimetres', () => {
+  test('rounds to whole millimetres', () => {
     expect(getDraggedValue(TRACK, 50.6, 20)).toBe(251);
   });
 
-  it('stops at the end of the range', () => {
+  test('stops at the end of the range', () => {
     expect(getDraggedValue(TRACK, 900, 20)).toBe(500);
   });
 
-  it('takes the nearest of two snaps in reach', () => {
+  test('takes the nearest of two snaps in reach', () => {
     expect(getDraggedValue(TRACK, -182, 20)).toBe(30);
   });
 });
 
 describe('getDragTrack', () => {
-  it("snaps an item to the sink's centre and to the top's", () => {
+  test("snaps an item to the sink's centre and to the top's", () => {
     const project = createFurnishedProject({ sinkLeftMm: 100 }, ['mirror-halo']);
 
     expect(getDragTrack(project, collection, '1')?.snapsMm).toEqual([-250, 0]);
   });
 
-  it('keeps the sinks 50 mm from each end', () => {
+  test('keeps the sinks 50 mm from each end', () => {
     expect(getDragTrack(createFurnishedProject(), collection, null)?.range).toEqual({
       min: 50,
       max: 650,
@@ -35,7 +35,7 @@ describe('getDragTrack', () => {
 });
 
 describe('previewDrop', () => {
-  it('moves the faucet with its sink', () => {
+  test('moves the faucet with its sink', () => {
     const project = createFurnishedProject({}, ['faucet-swan']);
 
     expect(previewDrop(project, collection, null, 100).placedItems[0]?.xMm).toBe(-250);

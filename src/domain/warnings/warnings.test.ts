@@ -1,17 +1,15 @@
-import { createTestCollection } from '../../../dev/fixtures/collection';
 import {
   createTestProject,
   createTestProjectWithSink,
   editTestProject,
+  TEST_EDIT_CONTEXT,
 } from '../../../dev/fixtures/project';
 import { buildCountertopGeometry } from '../geometry';
 import { parseLength } from '../length';
 import { findFitFix, listFitWarnings } from '.';
 
-const context = { collection: createTestCollection(), displayUnit: 'mm' } as const;
-
 function listKinds(project) {
-  return listFitWarnings(project, context).map(warning => warning.kind);
+  return listFitWarnings(project, TEST_EDIT_CONTEXT).map(warning => warning.kind);
 }
 
 function createDoubleAlcove(openingText) {
@@ -48,13 +46,13 @@ describe.each(WARNING_CASES)(
     const project = createTestProjectWithSink(overrides);
 
     test('names the measured value', () => {
-      expect(listFitWarnings(project, context)).toContainEqual(
+      expect(listFitWarnings(project, TEST_EDIT_CONTEXT)).toContainEqual(
         expect.objectContaining({ kind, detail: expectedDetail }),
       );
     });
 
     test(`is removed by "${expectedFixLabel}"`, () => {
-      const fix = findFitFix(kind, project, context);
+      const fix = findFitFix(kind, project, TEST_EDIT_CONTEXT);
 
       expect(fix.label).toBe(expectedFixLabel);
       expect(listKinds(editTestProject(project, fix.edits))).not.toContain(kind);
@@ -90,7 +88,7 @@ test('a 508 mm undermount has no warning on a top 559 mm deep', () => {
 
 test('two sinks in a 60 in opening lie 381 and 1143 mm from the left wall, with no warning', () => {
   const project = createDoubleAlcove('60');
-  const { centerXsMm } = buildCountertopGeometry(project, context.collection).sinkGroup;
+  const { centerXsMm } = buildCountertopGeometry(project, TEST_EDIT_CONTEXT.collection).sinkGroup;
 
   expect(project.lengthMm).toBe(1518);
   expect(centerXsMm.map(xMm => xMm + 3)).toEqual([381, 1143]);
@@ -112,7 +110,7 @@ test('two sinks in a 59 1/2 in opening have a warning wherever they are', () => 
 });
 
 test('offers no fix that would cause another warning', () => {
-  expect(findFitFix('wallDistance', createDoubleAlcove('59 1/2'), context)).toBeNull();
+  expect(findFitFix('wallDistance', createDoubleAlcove('59 1/2'), TEST_EDIT_CONTEXT)).toBeNull();
 });
 
 test('adds millimetres to a distance that rounds to its limit in inches', () => {
@@ -122,7 +120,7 @@ test('adds millimetres to a distance that rounds to its limit in inches', () => 
     sinkLeftMm: 165,
   });
 
-  const [warning] = listFitWarnings(project, { ...context, displayUnit: 'in' });
+  const [warning] = listFitWarnings(project, { ...TEST_EDIT_CONTEXT, displayUnit: 'in' });
 
   expect(warning.detail).toBe(
     'Centreline 15" (380.5 mm) from the left wall; US code asks for 15".',

@@ -4,9 +4,10 @@ import {
   createQuoteEntries,
   createTestQuote,
   createTestRevision,
+  createTestServiceLine,
 } from '../../../dev/fixtures/quote';
 import { createTestCustomSink, createTestSettings } from '../../../dev/fixtures/settings';
-import { launchStore } from '../../../dev/testing/launchStore';
+import { launchStore, restartStore, type LaunchedStore } from '../../../dev/testing/launchStore';
 import { MAX_BACKUP_SIZE_BYTES } from '../../domain/backup';
 import { editProject } from '../designer/thunks';
 import { selectUnreadableRecords } from '../persistence/slice';
@@ -17,26 +18,22 @@ import { previewRestore, restoreBackup, shareBackup } from './thunks';
 
 jest.useFakeTimers();
 
-type LaunchedApp = Awaited<ReturnType<typeof launchStore>>;
-
 const DEALER_DATA = createUserData({
   settings: createTestSettings(
     { currency: 'EUR', exchangeRate: '0.92', shadePriceOverrides: { s101: '4100.5' } },
     { senderName: 'Zoë 李', customSinkModels: [createTestCustomSink()], nextQuoteNumber: 5 },
   ),
   projects: [createTestProject({ sinkId: 'own-sink', sinkLeftMm: 350 })],
-  quotes: [
-    createTestQuote({ serviceLines: [{ id: 'delivery', label: 'Delivery', amount: '250' }] }),
-  ],
+  quotes: [createTestQuote({ serviceLines: [createTestServiceLine('250')] })],
   revisions: [createTestRevision()],
 });
 
-async function readBackupText({ store, services }: LaunchedApp) {
+async function readBackupText({ store, services }: LaunchedStore) {
   await store.dispatch(shareBackup());
   return services.shareSheet.sharedFiles[0]!.text;
 }
 
-async function restoreText({ store, services }: LaunchedApp, text: string) {
+async function restoreText({ store, services }: LaunchedStore, text: string) {
   services.documentPicker.documents.push({ text });
   const preview = await store.dispatch(previewRestore());
   if (!preview || 'problem' in preview) {
@@ -45,8 +42,8 @@ async function restoreText({ store, services }: LaunchedApp, text: string) {
   return store.dispatch(restoreBackup(preview.backup));
 }
 
-async function readStoredUserData({ services }: LaunchedApp) {
-  return selectUserData((await launchStore({ services: services.restart() })).store.getState());
+async function readStoredUserData({ services }: LaunchedStore) {
+  return selectUserData((await restartStore({ services })).store.getState());
 }
 
 test('a backup restored on a new device gives the same data', async () => {
@@ -143,7 +140,7 @@ describe('restoreBackup', () => {
     expect(selectSettings(app.store.getState()).nextQuoteNumber).toBe(42);
   });
 
-  test('replaces damaged records and withdraws their reports', async () => {
+  test('replaces damaged records and removes their reports', async () => {
     const app = await launchStore({
       storageEntries: { 'project:project-1': '{', 'settings:current': '{' },
     });

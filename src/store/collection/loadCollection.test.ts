@@ -6,7 +6,7 @@ import {
   replaceBundle,
   runUpdate,
 } from '../../../dev/testing/collectionUpdates';
-import { launchStore } from '../../../dev/testing/launchStore';
+import { launchStore, restartStore } from '../../../dev/testing/launchStore';
 import { selectLaunchStatus } from '../launch/slice';
 import { findBundledVersion } from './bundledSource';
 import { getCollectionImagePath } from './paths';
@@ -17,7 +17,7 @@ jest.useFakeTimers();
 
 const FIRST_SHADE = bundle.shades[0]!;
 
-function setVersion(version: number) {
+function createVersionSetter(version: number) {
   return (original: CollectionBundle) => ({
     ...original,
     manifest: { ...original.manifest, version },
@@ -43,7 +43,7 @@ test('a first launch installs the bundled collection with every image, offline',
 test('a later launch writes no file', async () => {
   const firstLaunch = await launchStore();
 
-  const { services } = await launchStore({ services: firstLaunch.services.restart() });
+  const { services } = await restartStore(firstLaunch);
 
   const fileOperations = services.faults.operationLog.filter(name => name.startsWith('files.'));
   expect(new Set(fileOperations)).toEqual(
@@ -73,7 +73,7 @@ test('a downloaded version wins over a lower bundled one', async () => {
 });
 
 test('a bundled version wins over a lower downloaded one', async () => {
-  const services = replaceBundle(await installSecondVersion(), setVersion(3));
+  const services = replaceBundle(await installSecondVersion(), createVersionSetter(3));
 
   const { store } = await launchStore({ services });
 
@@ -81,7 +81,7 @@ test('a bundled version wins over a lower downloaded one', async () => {
 });
 
 test('a downloaded shade that a higher bundled version lacks stays, inactive', async () => {
-  const services = replaceBundle(await installSecondVersion(), setVersion(3));
+  const services = replaceBundle(await installSecondVersion(), createVersionSetter(3));
 
   const { store } = await launchStore({ services });
 
@@ -91,7 +91,7 @@ test('a downloaded shade that a higher bundled version lacks stays, inactive', a
 });
 
 test('opens on the stored version when a higher bundled one cannot be written', async () => {
-  const services = replaceBundle(await installSecondVersion(), setVersion(3));
+  const services = replaceBundle(await installSecondVersion(), createVersionSetter(3));
   services.faults.inject({ effect: 'fail' });
 
   const { store } = await launchStore({ services });
@@ -127,16 +127,24 @@ describe.each<[string, (services: FakeServices) => Promise<void>]>([
     ({ files }) => files.remove(getCollectionImagePath(2, FIRST_SHADE.swatchUrl)),
   ],
   ['an unreadable storage entry', ({ storage }) => storage.setMany({ [CURRENT_VERSION_KEY]: '' })],
-])('a stored collection with %s', (_description, damage) => {
+])('a stored collection with %s', (_description, corruptCollection) => {
   test('is replaced by the whole bundled one', async () => {
     const services = await installSecondVersion();
-    await damage(services);
+    await corruptCollection(services);
 
     const { store } = await launchStore({ services });
 
     const collection = getInstalledCollection(store);
     expect(collection.shades).toEqual(bundle.shades);
     expect(listMissingImageUrls(services, collection)).toEqual([]);
+  });
+
+  test('is reported as restored', async () => {
+    const services = await installSecondVersion();
+    await corruptCollection(services);
+
+    const { store } = await launchStore({ services });
+
     expect(selectWasCollectionRestored(store.getState())).toBe(true);
   });
 });

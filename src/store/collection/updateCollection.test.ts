@@ -4,7 +4,7 @@ import {
   listMissingImageUrls,
   runUpdate,
 } from '../../../dev/testing/collectionUpdates';
-import { launchStore } from '../../../dev/testing/launchStore';
+import { launchStore, restartStore } from '../../../dev/testing/launchStore';
 import { findRecord } from '../../domain/collection';
 import { foregroundChanged } from '../deviceSlice';
 import { selectLaunchStatus } from '../launch/slice';
@@ -48,7 +48,7 @@ describe('the manifest check', () => {
   test('finds a higher version at launch and downloads nothing', async () => {
     const { services: previousServices } = await launchWithSecondVersion();
 
-    const { store, services } = await launchStore({ services: previousServices.restart() });
+    const { store, services } = await restartStore({ services: previousServices });
 
     expect(selectAvailableVersion(store.getState())).toBe(2);
     expect(new Set(services.endpoint.requestLog)).toEqual(new Set(['GET /collection/manifest']));
@@ -58,7 +58,7 @@ describe('the manifest check', () => {
     const { services } = await launchStore();
     services.endpoint.setMode('timeout');
 
-    const { store } = await launchStore({ services: services.restart() });
+    const { store } = await restartStore({ services });
 
     expect(selectLaunchStatus(store.getState())).toBe('complete');
   });

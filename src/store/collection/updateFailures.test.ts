@@ -13,7 +13,7 @@ import type { UpdateFailureReason } from './slice';
 
 jest.useFakeTimers();
 
-type Arrangement = (services: FakeServices) => void;
+type FaultSetup = (services: FakeServices) => void;
 
 /** Few shades keep the number of steps small. */
 function keepThreeShades(bundle: CollectionBundle) {
@@ -24,7 +24,7 @@ function createSmallServices() {
   return replaceBundle(createFakeServices(), keepThreeShades);
 }
 
-function relaunch(services: FakeServices) {
+function restartSmallStore(services: FakeServices) {
   return launchStore({ services: replaceBundle(services.restart(), keepThreeShades) });
 }
 
@@ -37,54 +37,58 @@ async function launchWithSecondVersion() {
   return launch;
 }
 
-function respondWith(mode: EndpointMode, match: string): Arrangement {
+function setEndpointMode(mode: EndpointMode, match: string): FaultSetup {
   return services => services.endpoint.setMode(mode, { match });
 }
 
-function publish(getChanges: (bundle: CollectionBundle) => object): Arrangement {
+function publishChanges(getChanges: (bundle: CollectionBundle) => object): FaultSetup {
   return services =>
     services.endpoint.publishSecondVersion(bundle => ({ ...bundle, ...getChanges(bundle) }));
 }
 
-function failOperation(operation: OperationName): Arrangement {
+function failOperation(operation: OperationName): FaultSetup {
   return services => services.faults.inject({ effect: 'fail', operations: [operation], count: 1 });
 }
 
-function reportImageSize(sizeBytes: number): Arrangement {
+function reportImageSize(sizeBytes: number): FaultSetup {
   return services => jest.spyOn(services.files, 'getSizeBytes').mockResolvedValue(sizeBytes);
 }
 
-describe.each<[string, UpdateFailureReason, Arrangement]>([
+describe.each<[string, UpdateFailureReason, FaultSetup]>([
   ['no connection', 'serverUnavailable', services => services.connectivity.setOnline(false)],
-  ['a manifest timeout', 'serverUnavailable', respondWith('timeout', 'manifest')],
-  ['a refused manifest', 'serverUnavailable', respondWith('refuse', 'manifest')],
-  ['a record file timeout', 'serverUnavailable', respondWith('timeout', 'sinks')],
-  ['an image timeout', 'serverUnavailable', respondWith('timeout', '/images/')],
-  ['a 404 for a record file', 'missingFile', respondWith('notFound', 'edges')],
-  ['a missing image', 'missingFile', respondWith('notFound', 'harbour-dawn')],
-  ['a truncated manifest', 'invalidData', respondWith('truncateJson', 'manifest')],
-  ['a truncated record file', 'invalidData', respondWith('truncateJson', 'shades')],
-  ['an invalid record', 'invalidData', publish(() => ({ sinks: [{ id: 'k1' }] }))],
+  ['a manifest timeout', 'serverUnavailable', setEndpointMode('timeout', 'manifest')],
+  ['a refused manifest', 'serverUnavailable', setEndpointMode('refuse', 'manifest')],
+  ['a record file timeout', 'serverUnavailable', setEndpointMode('timeout', 'sinks')],
+  ['an image timeout', 'serverUnavailable', setEndpointMode('timeout', '/images/')],
+  ['a 404 for a record file', 'missingFile', setEndpointMode('notFound', 'edges')],
+  ['a missing image', 'missingFile', setEndpointMode('notFound', 'harbour-dawn')],
+  ['a truncated manifest', 'invalidData', setEndpointMode('truncateJson', 'manifest')],
+  ['a truncated record file', 'invalidData', setEndpointMode('truncateJson', 'shades')],
+  ['an invalid record', 'invalidData', publishChanges(() => ({ sinks: [{ id: 'k1' }] }))],
   ['an empty image', 'invalidData', reportImageSize(0)],
   ['an image over 2 MB', 'imageTooLarge', reportImageSize(2 * 1024 * 1024 + 1)],
   [
     'another currency',
     'differentCurrency',
-    publish(({ manifest }) => ({ manifest: { ...manifest, currency: 'EUR' } })),
+    publishChanges(({ manifest }) => ({ manifest: { ...manifest, currency: 'EUR' } })),
   ],
-  ['a duplicate id', 'duplicateIds', publish(({ edges }) => ({ edges: [...edges, edges[0]] }))],
+  [
+    'a duplicate id',
+    'duplicateIds',
+    publishChanges(({ edges }) => ({ edges: [...edges, edges[0]] })),
+  ],
   ['a full disk at a download', 'storage', failOperation('files.download')],
   ['a full disk at a copy', 'storage', failOperation('files.copyFile')],
   ['a full disk at the records', 'storage', failOperation('files.writeText')],
   ['a failed rename', 'storage', failOperation('files.move')],
   ['a failed storage write', 'storage', failOperation('storage.setMany')],
-])('an update with %s', (_description, reason, arrange) => {
+])('an update with %s', (_description, reason, setUpFault) => {
   test(`fails as ${reason} and changes nothing`, async () => {
     const { store, services } = await launchWithSecondVersion();
     const collection = getInstalledCollection(store);
     const filePaths = services.files.listAllFiles();
     const storageEntries = new Map(services.storage.entries);
-    arrange(services);
+    setUpFault(services);
 
     await runUpdate(store);
 
@@ -108,7 +112,7 @@ test('a retry succeeds after a failure whose cleanup also failed', async () => {
 });
 
 async function expectOneWholeCollection(killedServices: FakeServices, version: number) {
-  const { store, services } = await relaunch(killedServices);
+  const { store, services } = await restartSmallStore(killedServices);
   const collection = getInstalledCollection(store);
   expect(collection.version).toBe(version);
   expect(collection.shades).toHaveLength(version === 1 ? 3 : 5);

@@ -65,7 +65,7 @@ describe('autosave', () => {
 });
 
 describe('undo', () => {
-  test('takes back all edits with one editId together', async () => {
+  test('undoes all edits with one editId together', async () => {
     const { store, setLength, getDesign } = await launchDesigner();
     [1210, 1220, 1230].forEach(valueMm => setLength(valueMm, 'hold'));
 

@@ -5,6 +5,7 @@ import {
   createProjectDocument,
   getExportErrorMessage,
   MAX_PDF_SIZE_BYTES,
+  PdfTooLargeError,
   renderDocumentPdf,
   shareProjectDxf,
   shareProjectPdf,
@@ -57,14 +58,22 @@ test('accepts a PDF of exactly 5 MB', async () => {
   expect(await services.files.exists('a.pdf')).toBe(true);
 });
 
-test('refuses a PDF over 5 MB with a message that names the limit, and leaves no file', async () => {
-  const { store, services } = await launchWithPdfSize(MAX_PDF_SIZE_BYTES + 1);
+test('refuses a PDF over 5 MB with a message that names the limit', async () => {
+  const { store } = await launchWithPdfSize(MAX_PDF_SIZE_BYTES + 1);
 
   const message = await store
     .dispatch(renderDocumentPdf(createImageDocument('a.jpg'), 'a.pdf'))
     .catch(getExportErrorMessage);
 
   expect(message).toContain('The PDF is 5.1 MB, and the limit is 5 MB.');
+});
+
+test('removes a PDF that it refuses', async () => {
+  const { store, services } = await launchWithPdfSize(MAX_PDF_SIZE_BYTES + 1);
+
+  const result = store.dispatch(renderDocumentPdf(createImageDocument('a.jpg'), 'a.pdf'));
+
+  await expect(result).rejects.toThrow(PdfTooLargeError);
   expect(await services.files.exists('a.pdf')).toBe(false);
 });
 

@@ -54,7 +54,7 @@ test('the app is usable with only the indexed projects loaded', async () => {
   expect(await loadedIds).toEqual(RECENT_IDS);
 });
 
-test('a launch that could not read storage succeeds on the next try', async () => {
+test('a launch that could not read storage succeeds on a retry', async () => {
   const services = createLaunchServices({ projects: PROJECTS });
   services.faults.inject({ effect: 'fail', operations: ['storage.getAllKeys'], count: 1 });
   const { store } = await launchStore({ services });

@@ -1,10 +1,9 @@
-import { launchStore } from '../../../dev/testing/launchStore';
+import { launchStore, restartStore } from '../../../dev/testing/launchStore';
 import {
   countRequests,
   getLatestSend,
   listOutboxFiles,
   ONE_HOUR_MS,
-  restartStore,
   runTestSend,
 } from '../../../dev/testing/outbox';
 import { deleteSends, retrySend } from './thunks';
@@ -28,7 +27,7 @@ test('is not sent until the SMTP server has accepted the message', async () => {
   expect(getLatestSend(app)?.status).toBe('sending');
 });
 
-test('is sent when a poll says so', async () => {
+test('is sent when a poll reports it', async () => {
   const { app, serverSend } = await launchWithAcceptedSend();
 
   serverSend.status = 'sent';
@@ -55,7 +54,7 @@ test('slows to one poll a minute', async () => {
   expect(countRequests(app, 'GET /send') - earlierPollCount).toBe(60);
 });
 
-test('writes nothing to storage for a poll without news', async () => {
+test('writes nothing to storage for a poll that changes nothing', async () => {
   const { app } = await launchWithAcceptedSend();
   const writeCount = app.services.storage.writtenKeys.length;
 

@@ -1,23 +1,21 @@
 import { createFakeServices } from '../../../dev/fakes';
 import { createTestSend } from '../../../dev/fixtures/emailSend';
 import { encodeTableEntries } from '../../../dev/fixtures/storageEntries';
-import { launchStore } from '../../../dev/testing/launchStore';
+import { launchStore, restartStore } from '../../../dev/testing/launchStore';
 import {
   countRequests,
   enqueueTestSend,
   getLatestSend,
   listOutboxFiles,
   ONE_HOUR_MS,
-  restartStore,
   runTestSend,
+  UPLOADS,
 } from '../../../dev/testing/outbox';
 import { sendTable } from './table';
 import { deleteSends, retrySend } from './thunks';
 
 jest.useFakeTimers();
 beforeEach(() => jest.clearAllTimers());
-
-const UPLOADS = { match: 'POST /send' };
 
 async function createServicesWithPdf(path: string, storageEntries = {}) {
   const services = createFakeServices({ storageEntries });

@@ -5,14 +5,13 @@ import {
   getLatestSend,
   ONE_HOUR_MS,
   runTestSend,
+  UPLOADS,
 } from '../../../dev/testing/outbox';
 import { foregroundChanged } from '../deviceSlice';
 import { settingsChanged } from '../settings/slice';
 import { retrySend } from './thunks';
 
 jest.useFakeTimers();
-
-const UPLOADS = { match: 'POST /send' };
 
 test('uploads the fields of the send with the sender’s details', async () => {
   const app = await launchStore({
@@ -166,7 +165,7 @@ test('records a failed attempt with only its count and HTTP status', async () =>
   expect(app.services.errorReporter.sendFailures).toEqual([{ attemptCount: 1, httpStatus: 502 }]);
 });
 
-test('reuses the id on Retry after the attempts ran out', async () => {
+test('reuses the id on Retry after the last attempt failed', async () => {
   const app = await launchStore();
   app.services.endpoint.setMode('unreachable', { ...UPLOADS, count: 5 });
   const sendId = await runTestSend(app, ONE_HOUR_MS);

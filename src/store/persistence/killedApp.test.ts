@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { createTestProject } from '../../../dev/fixtures/project';
-import { launchStore } from '../../../dev/testing/launchStore';
+import { launchStore, restartStore } from '../../../dev/testing/launchStore';
 import type { AppStore } from '../createAppStore';
 import { AUTOSAVE_DELAY_MS } from '../designer/autosave';
 import { closeDesign, editProject } from '../designer/thunks';
@@ -63,7 +63,7 @@ test('after a kill at any write, the app opens with the data from just before or
           }
         }
 
-        const state = (await launchStore({ services: services.restart() })).store.getState();
+        const state = (await restartStore({ services })).store.getState();
 
         expect(selectIsFullyLoaded(state)).toBe(true);
         expect(selectUnreadableRecords(state)).toEqual([]);

@@ -1,6 +1,6 @@
 import { createTestProject } from '../../../dev/fixtures/project';
-import { launchStore } from '../../../dev/testing/launchStore';
-import { enqueueTestSend, listOutboxFiles, restartStore } from '../../../dev/testing/outbox';
+import { launchStore, restartStore } from '../../../dev/testing/launchStore';
+import { enqueueTestSend, listOutboxFiles } from '../../../dev/testing/outbox';
 import { DEFAULT_TEMPLATE } from '../../domain/templates';
 import { selectProject } from './selectors';
 import { addProject, deleteProject, duplicateProject, renameProject } from './thunks';

@@ -3,8 +3,9 @@ import {
   createQuoteEntries,
   createTestQuote,
   createTestRevision,
+  createTestServiceLine,
 } from '../../../dev/fixtures/quote';
-import { launchStore } from '../../../dev/testing/launchStore';
+import { launchStore, restartStore } from '../../../dev/testing/launchStore';
 import { flushWrites } from '../persistence/thunks';
 import { changeCurrency } from '../settings/currency';
 import { addQuoteLines, deleteQuote, duplicateQuote, startQuote } from './drafts';
@@ -34,7 +35,7 @@ test('does not reuse the number of a deleted quote after a restart', async () =>
   const { store, services } = await launchStore();
   const deletedQuote = await store.dispatch(startQuote(DETAILS));
   await store.dispatch(deleteQuote(deletedQuote.id));
-  const restarted = await launchStore({ services: services.restart() });
+  const restarted = await restartStore({ services });
 
   const quote = await restarted.store.dispatch(startQuote(DETAILS));
 
@@ -79,7 +80,7 @@ test('deleting a quote removes it and its revisions from storage, and keeps its 
 });
 
 test('a currency switch converts the service lines of a draft', async () => {
-  const serviceLines = [{ id: 'delivery', label: 'Delivery', amount: '150' }];
+  const serviceLines = [createTestServiceLine('150')];
   const { store } = await launchWithQuote(createTestQuote({ serviceLines }));
 
   await store.dispatch(changeCurrency({ currency: 'EUR', exchangeRate: '0.9' }));

@@ -1,7 +1,11 @@
 import { createTestProjectWithSink } from '../../../dev/fixtures/project';
-import { createQuoteEntries, createTestQuote } from '../../../dev/fixtures/quote';
+import {
+  createQuoteEntries,
+  createTestQuote,
+  createTestServiceLine,
+} from '../../../dev/fixtures/quote';
 import { getInstalledCollection, runUpdate } from '../../../dev/testing/collectionUpdates';
-import { launchStore } from '../../../dev/testing/launchStore';
+import { launchStore, restartStore } from '../../../dev/testing/launchStore';
 import { deleteProject } from '../projects/thunks';
 import { changeCurrency } from '../settings/currency';
 import { pricingChanged, settingsChanged } from '../settings/slice';
@@ -12,7 +16,7 @@ import { selectRevisions } from './selectors';
 jest.useFakeTimers();
 
 function launchWithQuote() {
-  const serviceLines = [{ id: 'delivery', label: 'Delivery', amount: '150' }];
+  const serviceLines = [createTestServiceLine('150')];
   return launchStore({
     projects: [createTestProjectWithSink()],
     storageEntries: createQuoteEntries([createTestQuote({ serviceLines })]),
@@ -40,7 +44,7 @@ test('exporting a changed draft issues the next revision', async () => {
 test('exporting an unchanged draft after a restart reuses its revision', async () => {
   const { store, services } = await launchWithQuote();
   await exportQuote(store);
-  const restarted = await launchStore({ services: services.restart() });
+  const restarted = await restartStore({ services });
 
   await exportQuote(restarted.store);
 
@@ -70,7 +74,7 @@ test('the first revision prints the same after changes of price, currency, setti
   await runUpdate(store);
   await store.dispatch(deleteProject('project-1'));
   jest.setSystemTime(Date.now() + 90 * 24 * 60 * 60 * 1000);
-  const restarted = await launchStore({ services: services.restart() });
+  const restarted = await restartStore({ services });
 
   await exportQuote(restarted.store, revision.id);
 

@@ -1,4 +1,8 @@
-import { createQuoteEntries, createTestQuote } from '../../../dev/fixtures/quote';
+import {
+  createQuoteEntries,
+  createTestQuote,
+  createTestServiceLine,
+} from '../../../dev/fixtures/quote';
 import { createTestCustomSink, createTestSettings } from '../../../dev/fixtures/settings';
 import { launchStore } from '../../../dev/testing/launchStore';
 import { createAppStore } from '../createAppStore';
@@ -27,7 +31,7 @@ const POUNDS = { currency: 'GBP', exchangeRate: '0.75' };
 
 function launchInEuros(serviceAmount = '60') {
   const quote = createTestQuote({
-    serviceLines: [{ id: 'delivery', label: 'Delivery', amount: serviceAmount }],
+    serviceLines: [createTestServiceLine(serviceAmount)],
   });
   return launchStore({ settings: EURO_SETTINGS, storageEntries: createQuoteEntries([quote]) });
 }
@@ -87,12 +91,19 @@ describe('changeCurrency', () => {
 });
 
 describe('resetPricing', () => {
-  test('resets the pricing and keeps the sender', async () => {
+  test('resets the pricing', async () => {
     const { store } = await launchInEuros();
 
     await store.dispatch(resetPricing());
 
     expect(selectPricing(store.getState())).toEqual(createTestSettings().pricing);
+  });
+
+  test('keeps the sender', async () => {
+    const { store } = await launchInEuros();
+
+    await store.dispatch(resetPricing());
+
     expect(selectSettings(store.getState()).senderName).toBe('Ana');
   });
 

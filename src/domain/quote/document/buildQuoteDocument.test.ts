@@ -4,6 +4,7 @@ import {
   createTestQuote,
   createTestQuoteLine,
   createTestRevision,
+  createTestServiceLine,
 } from '../../../../dev/fixtures/quote';
 import { listLayoutFaults, listTextBoxes, listTexts } from '../../../../dev/testing/drawingLayout';
 import { buildDocumentHtml, getPrintableBox } from '../../documents';
@@ -13,7 +14,7 @@ import { buildQuoteDocument } from '..';
 const HOTEL_QUOTE = createTestQuote({
   number: 7,
   lines: [createTestQuoteLine(undefined, { label: 'Rooms 101–140', quantity: 40 })],
-  serviceLines: [{ id: 'delivery', label: 'Delivery', amount: '2000' }],
+  serviceLines: [createTestServiceLine('2000')],
   discountPercent: '5',
   taxPercent: '20',
 });
