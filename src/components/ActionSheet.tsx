@@ -14,7 +14,6 @@ export interface SheetAction {
 }
 
 interface ActionSheetProps {
-  visible?: boolean;
   title: string;
   subtitle?: string;
   actions: readonly SheetAction[];

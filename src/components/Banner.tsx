@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from './fontScale';
 import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
@@ -17,7 +17,6 @@ interface BannerProps {
   icon?: IconComponent;
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function Banner({
@@ -27,7 +26,6 @@ export function Banner({
   icon,
   action,
   onDismiss,
-  style,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
@@ -35,7 +33,7 @@ export function Banner({
   const isAlert = tone === 'warning' || tone === 'danger';
   useAnnouncement(isAlert ? (title ?? message) : null);
   return (
-    <View style={[styles.banner, { backgroundColor: colors[appearance.background] }, style]}>
+    <View style={[styles.banner, { backgroundColor: colors[appearance.background] }]}>
       <View style={styles.body}>
         <View
           accessible

@@ -9,7 +9,6 @@ import { createThemedStyles, radii, spacing } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
 interface ConfirmDialogProps {
-  visible?: boolean;
   title: string;
   message?: string;
   /** Shown under the message. */
@@ -24,7 +23,6 @@ interface ConfirmDialogProps {
 }
 
 export function ConfirmDialog({
-  visible = true,
   title,
   message,
   children,
@@ -34,12 +32,9 @@ export function ConfirmDialog({
   loading,
   onConfirm,
   onCancel,
-}: ConfirmDialogProps): ReactElement | null {
+}: ConfirmDialogProps): ReactElement {
   const styles = useStyles();
-  useAnnouncement(visible ? title : null);
-  if (!visible) {
-    return null;
-  }
+  useAnnouncement(title);
   return (
     <Overlay onRequestClose={onCancel}>
       <SafeAreaView style={styles.area}>

@@ -2,20 +2,14 @@ import type { ReactElement } from 'react';
 import { ConfirmDialog } from './ConfirmDialog';
 
 interface DiscardDialogProps {
-  visible: boolean;
   onDiscard: () => void;
   onKeepEditing: () => void;
 }
 
 /** The question before typed text is lost. */
-export function DiscardDialog({
-  visible,
-  onDiscard,
-  onKeepEditing,
-}: DiscardDialogProps): ReactElement {
+export function DiscardDialog({ onDiscard, onKeepEditing }: DiscardDialogProps): ReactElement {
   return (
     <ConfirmDialog
-      visible={visible}
       title="Discard your changes?"
       message="What you have entered here will be lost."
       confirmLabel="Discard"

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { createThemedStyles } from './theme';
 
 export function Divider(): ReactElement {
-  return <View style={useStyles().line} />;
+  const styles = useStyles();
+  return <View style={styles.line} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

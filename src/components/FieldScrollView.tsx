@@ -1,18 +1,8 @@
-import {
-  createContext,
-  useContext,
-  useRef,
-  useState,
-  type ReactElement,
-  type RefObject,
-} from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { spacing } from './theme';
+import { FieldFocusContext, type FieldRef } from './useFieldFocus';
 import { useStableCallback } from './useStableCallback';
-
-type FieldRef = RefObject<View | null>;
-
-const FieldFocusContext = createContext<(fieldRef: FieldRef, isFocused: boolean) => void>(() => {});
 
 type FieldScrollViewProps = Pick<ScrollViewProps, 'children' | 'style' | 'contentContainerStyle'>;
 
@@ -30,7 +20,7 @@ export function FieldScrollView({
   const contentRef = useRef<View>(null);
   // Outlasts the focus until the next scroll, because leaving a field can add a message to it.
   const activeField = useRef<{ fieldRef: FieldRef; isFocused: boolean }>(null);
-  const viewport = useRef({ top: 0, height: 0 }).current;
+  const viewport = useRef({ top: 0, height: 0 });
 
   function revealActiveField(): void {
     const fieldView = activeField.current?.fieldRef.current;
@@ -38,9 +28,9 @@ export function FieldScrollView({
       return;
     }
     fieldView.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const minOffset = top + height + spacing.md - viewport.height;
-      const offset = Math.max(0, minOffset, Math.min(viewport.top, top - spacing.md));
-      if (viewport.height > 0 && offset !== viewport.top) {
+      const minOffset = top + height + spacing.md - viewport.current.height;
+      const offset = Math.max(0, minOffset, Math.min(viewport.current.top, top - spacing.md));
+      if (viewport.current.height > 0 && offset !== viewport.current.top) {
         scrollRef.current?.scrollTo({ y: offset, animated: false });
       }
     });
@@ -63,13 +53,13 @@ export function FieldScrollView({
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={event => {
-        viewport.top = event.nativeEvent.contentOffset.y;
+        viewport.current.top = event.nativeEvent.contentOffset.y;
         if (!activeField.current?.isFocused) {
           activeField.current = null;
         }
       }}
       onLayout={event => {
-        viewport.height = event.nativeEvent.layout.height;
+        viewport.current.height = event.nativeEvent.layout.height;
         revealActiveField();
       }}
       onContentSizeChange={revealActiveField}
@@ -82,22 +72,3 @@ export function FieldScrollView({
 }
 
 const styles = StyleSheet.create({ content: { flexGrow: 1 } });
-
-interface FieldFocus {
-  /** Attach to the view that holds the field's label, input and message. */
-  fieldRef: FieldRef;
-  isFocused: boolean;
-  setFocused: (isFocused: boolean) => void;
-}
-
-/** Tracks a field's focus, and reports it to the surrounding `FieldScrollView`. */
-export function useFieldFocus(): FieldFocus {
-  const fieldRef = useRef<View>(null);
-  const [isFocused, setIsFocused] = useState(false);
-  const trackFocus = useContext(FieldFocusContext);
-  function setFocused(nextIsFocused: boolean): void {
-    setIsFocused(nextIsFocused);
-    trackFocus(fieldRef, nextIsFocused);
-  }
-  return { fieldRef, isFocused, setFocused };
-}

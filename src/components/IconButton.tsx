@@ -12,7 +12,6 @@ interface IconButtonProps {
   variant?: 'plain' | 'muted' | 'floating';
   tone?: Tone;
   iconSize?: number;
-  filled?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -24,7 +23,6 @@ export function IconButton({
   variant = 'plain',
   tone,
   iconSize = 22,
-  filled,
   disabled,
   style,
 }: IconButtonProps): ReactElement {
@@ -36,7 +34,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[styles.button, variant !== 'plain' && styles[variant], style]}
     >
-      <Icon icon={icon} tone={tone} size={iconSize} filled={filled} />
+      <Icon icon={icon} tone={tone} size={iconSize} />
     </Touchable>
   );
 }

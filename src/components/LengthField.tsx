@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { formatLengthRange, replaceInchFraction } from '../domain/length';
-import { useFieldFocus } from './FieldScrollView';
 import { useIsLargeText } from './fontScale';
 import { FractionKeys } from './FractionKeys';
 import { InlineMessage } from './InlineMessage';
 import { StepperInput } from './StepperInput';
 import { Text } from './Text';
 import { spacing } from './theme';
+import { useFieldFocus } from './useFieldFocus';
 import { useLengthEditor, type LengthEditorOptions } from './useLengthEditor';
 
 type LengthFieldLayout = 'row' | 'stacked';
@@ -16,8 +16,6 @@ interface LengthFieldProps extends LengthEditorOptions {
   layout?: LengthFieldLayout;
   /** Under the label in the `row` layout, where it defaults to the range. */
   hint?: string;
-  /** Shown under the field, unless the field has a message of its own. */
-  message?: string | null;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -51,7 +49,6 @@ export const LengthField = memo(function SteppedLengthField({
   label,
   layout = 'row',
   hint,
-  message,
   style,
   ...editorOptions
 }: LengthFieldProps) {
@@ -60,7 +57,6 @@ export const LengthField = memo(function SteppedLengthField({
   const { fieldRef, isFocused, setFocused } = useFieldFocus();
   const isRow = !useIsLargeText() && layout === 'row';
   const rangeText = formatLengthRange(minMm, maxMm, unit);
-  const visibleMessage = editor.correctionMessage ?? message;
   return (
     <View ref={fieldRef} collapsable={false} style={[styles.field, style]}>
       <View style={isRow ? styles.row : styles.stacked}>
@@ -90,7 +86,7 @@ export const LengthField = memo(function SteppedLengthField({
           onSelect={fraction => editor.changeText(replaceInchFraction(editor.text, fraction))}
         />
       )}
-      {!!visibleMessage && <InlineMessage message={visibleMessage} />}
+      {!!editor.correctionMessage && <InlineMessage message={editor.correctionMessage} />}
     </View>
   );
 });

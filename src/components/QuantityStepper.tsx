@@ -1,10 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useFieldFocus } from './FieldScrollView';
+import { StyleSheet, View } from 'react-native';
+import { clampToRange } from '../domain/range';
 import { InlineMessage } from './InlineMessage';
 import type { StepHandler } from './StepButton';
 import { StepperInput } from './StepperInput';
 import { spacing } from './theme';
+import { useFieldFocus } from './useFieldFocus';
 import { useStableCallback } from './useStableCallback';
 
 interface QuantityStepperProps {
@@ -14,7 +15,6 @@ interface QuantityStepperProps {
   min: number;
   max: number;
   onChange: (value: number) => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 interface TypingRun {
@@ -34,14 +34,13 @@ export function QuantityStepper({
   min,
   max,
   onChange,
-  style,
 }: QuantityStepperProps): ReactElement {
   const { fieldRef, isFocused, setFocused } = useFieldFocus();
   const [typingRun, setTypingRun] = useState<TypingRun | null>(null);
   const [message, setMessage] = useState<string | null>(null);
 
   function clampQuantity(quantity: number): number {
-    return Math.min(max, Math.max(min, quantity));
+    return clampToRange(quantity, { min, max });
   }
 
   function applyQuantity(quantity: number): void {
@@ -83,7 +82,7 @@ export function QuantityStepper({
   });
 
   return (
-    <View ref={fieldRef} collapsable={false} style={[styles.field, style]}>
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       <StepperInput
         label={label}
         value={typingRun?.text ?? String(value)}

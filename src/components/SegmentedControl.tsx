@@ -5,6 +5,8 @@ import { Text } from './Text';
 import { createThemedStyles, radii, shadows, sizes, spacing } from './theme';
 import { Touchable } from './Touchable';
 
+const TRACK_INSET = 3;
+
 interface SegmentedControlProps<Value> {
   /** Names the group for screen readers. */
   label: string;
@@ -51,8 +53,6 @@ export function SegmentedControl<Value extends string | number>({
     </View>
   );
 }
-
-const TRACK_INSET = 3;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: {

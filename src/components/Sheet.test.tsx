@@ -16,30 +16,29 @@ function ProjectMenu() {
   return (
     <>
       <Button label="Menu" onPress={() => setOpenOverlay('menu')} />
-      <ActionSheet
-        visible={openOverlay === 'menu'}
-        title="Hotel 2F"
-        actions={['Rename', 'Delete'].map(label => ({
-          label,
-          onPress: () => setOpenOverlay(label),
-        }))}
-        onClose={closeOverlay}
-      />
-      <Sheet
-        visible={openOverlay === 'Rename'}
-        title="Rename"
-        hasUnsavedChanges={name !== ''}
-        onClose={closeOverlay}
-      >
-        <TextField label="Name" value={name} onChangeText={setName} />
-      </Sheet>
-      <ConfirmDialog
-        visible={openOverlay === 'Delete'}
-        title="Delete Hotel 2F?"
-        confirmLabel="Delete"
-        onConfirm={closeOverlay}
-        onCancel={closeOverlay}
-      />
+      {openOverlay === 'menu' && (
+        <ActionSheet
+          title="Hotel 2F"
+          actions={['Rename', 'Delete'].map(label => ({
+            label,
+            onPress: () => setOpenOverlay(label),
+          }))}
+          onClose={closeOverlay}
+        />
+      )}
+      {openOverlay === 'Rename' && (
+        <Sheet title="Rename" hasUnsavedChanges={name !== ''} onClose={closeOverlay}>
+          <TextField label="Name" value={name} onChangeText={setName} />
+        </Sheet>
+      )}
+      {openOverlay === 'Delete' && (
+        <ConfirmDialog
+          title="Delete Hotel 2F?"
+          confirmLabel="Delete"
+          onConfirm={closeOverlay}
+          onCancel={closeOverlay}
+        />
+      )}
     </>
   );
 }

@@ -5,17 +5,12 @@ import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { useStableCallback } from './useStableCallback';
 
 interface SheetProps extends SheetPanelProps {
-  visible?: boolean;
   /** Asks before the sheet closes, so that typed text is not lost. */
   hasUnsavedChanges?: boolean;
 }
 
 /** A panel that rises from the bottom of a phone, and is centred on a tablet. */
-export function Sheet({ visible = true, ...sheetProps }: SheetProps): ReactElement | null {
-  return visible ? <OpenSheet {...sheetProps} /> : null;
-}
-
-function OpenSheet({ hasUnsavedChanges, onClose, ...panelProps }: SheetProps): ReactElement {
+export function Sheet({ hasUnsavedChanges, onClose, ...panelProps }: SheetProps): ReactElement {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const requestClose = useStableCallback(() =>
     hasUnsavedChanges ? setIsConfirmingDiscard(true) : onClose(),
@@ -25,14 +20,15 @@ function OpenSheet({ hasUnsavedChanges, onClose, ...panelProps }: SheetProps): R
       <Overlay onRequestClose={requestClose}>
         <SheetPanel {...panelProps} onClose={requestClose} />
       </Overlay>
-      <DiscardDialog
-        visible={isConfirmingDiscard}
-        onKeepEditing={() => setIsConfirmingDiscard(false)}
-        onDiscard={() => {
-          setIsConfirmingDiscard(false);
-          onClose();
-        }}
-      />
+      {isConfirmingDiscard && (
+        <DiscardDialog
+          onKeepEditing={() => setIsConfirmingDiscard(false)}
+          onDiscard={() => {
+            setIsConfirmingDiscard(false);
+            onClose();
+          }}
+        />
+      )}
     </>
   );
 }

@@ -9,6 +9,8 @@ const HOLD_DELAY_MS = 350;
 const REPEAT_INTERVAL_MS = 80;
 const FAST_REPEAT_INDEX = 12;
 const FAST_STEP_COUNT = 5;
+/** In a narrow field the button gives up this much width on each side, and keeps its target. */
+const HIT_SLOP = 6;
 
 /** `repeatIndex` is 0 for a tap and for the first step of a hold. */
 export type StepHandler = (step: {
@@ -63,9 +65,6 @@ export const StepButton = memo(function RepeatingStepButton({
     </Touchable>
   );
 });
-
-/** In a narrow field the button gives up this much width on each side, and keeps its target. */
-const HIT_SLOP = 6;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 import { Svg } from 'react-native-svg';
 import { formatViewBox, type SvgPicture } from '../domain/svg';
 import { SvgTree } from './SvgTree';
@@ -12,7 +12,6 @@ interface SvgPictureViewProps {
   fit?: 'contain' | 'cover';
   /** Without a label, the picture is decorative and screen readers skip it. */
   label?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function SvgPictureView({
@@ -21,17 +20,10 @@ export function SvgPictureView({
   height,
   fit = 'contain',
   label,
-  style,
 }: SvgPictureViewProps): ReactElement {
   const size = height ? { width, height } : { width, aspectRatio: viewBox.width / viewBox.height };
   return (
-    <View
-      role="img"
-      accessible={!!label}
-      aria-label={label}
-      aria-hidden={!label}
-      style={[size, style]}
-    >
+    <View role="img" accessible={!!label} aria-label={label} aria-hidden={!label} style={size}>
       <Svg
         width="100%"
         height="100%"

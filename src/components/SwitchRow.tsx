@@ -12,7 +12,6 @@ interface SwitchRowProps {
   icon?: IconComponent;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
   /** Drops the padding that the row has inside a `ListSection`. */
   flush?: boolean;
 }
@@ -28,7 +27,6 @@ export function SwitchRow({
   icon,
   value,
   onChange,
-  disabled,
   flush,
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
@@ -43,7 +41,6 @@ export function SwitchRow({
       aria-label={title}
       accessibilityHint={subtitle}
       aria-checked={value}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       style={[styles.row, !flush && styles.paddedRow]}
     >

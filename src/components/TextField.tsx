@@ -1,17 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  StyleSheet,
-  View,
-  type StyleProp,
-  type TextInputProps,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
 import { FieldFrame } from './FieldFrame';
-import { useFieldFocus } from './FieldScrollView';
 import { InlineMessage } from './InlineMessage';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
 import { sizes, spacing } from './theme';
+import { useFieldFocus } from './useFieldFocus';
 
 const INPUT_PROPS_BY_KIND = {
   text: {},
@@ -19,7 +13,6 @@ const INPUT_PROPS_BY_KIND = {
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false, autoComplete: 'email' },
   phone: { inputMode: 'tel', autoComplete: 'tel' },
   decimal: { inputMode: 'decimal', selectTextOnFocus: true },
-  integer: { inputMode: 'numeric', selectTextOnFocus: true },
   code: { autoCapitalize: 'characters', autoCorrect: false },
 } satisfies Record<string, TextInputProps>;
 
@@ -35,9 +28,7 @@ export interface TextFieldProps extends Omit<InputProps, 'style' | 'onFocus' | '
   suffix?: string;
   /** Shown under the input while it is focused. */
   focusAccessory?: ReactNode;
-  onFocus?: () => void;
   onBlur?: () => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function TextField({
@@ -49,15 +40,13 @@ export function TextField({
   prefix,
   suffix,
   focusAccessory,
-  onFocus,
   onBlur,
-  style,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { fieldRef, isFocused, setFocused } = useFieldFocus();
   const characterCount = [...inputProps.value].length;
   return (
-    <View ref={fieldRef} collapsable={false} style={[styles.field, style]}>
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       <View style={styles.labelRow}>
         <Text variant="captionStrong" tone="secondary" style={styles.label}>
           {label}
@@ -76,10 +65,7 @@ export function TextField({
           returnKeyType={inputProps.multiline ? undefined : 'done'}
           {...INPUT_PROPS_BY_KIND[kind]}
           {...inputProps}
-          onFocus={() => {
-            setFocused(true);
-            onFocus?.();
-          }}
+          onFocus={() => setFocused(true)}
           onBlur={() => {
             setFocused(false);
             onBlur?.();

@@ -57,7 +57,7 @@ export function useLengthEditor({
   const lastCorrection = useRef<{ summary: string; timeMs: number }>(null);
   const [typingRun, setTypingRun] = useState<TypingRun | null>(null);
   const [correction, setCorrection] = useState<{ message: string; valueMm: number } | null>(null);
-  const [hold] = useState({ editId: '' });
+  const stepEditId = useRef('');
 
   function applyValue(nextMm: number, editId: string): void {
     if (nextMm !== valueMm) {
@@ -102,14 +102,14 @@ export function useLengthEditor({
   const applyStep = useStableCallback<Parameters<StepHandler>, void>(
     ({ direction, stepCount, repeatIndex }) => {
       if (repeatIndex === 0) {
-        hold.editId = createEditId();
+        stepEditId.current = createEditId();
       }
       const nextMm = stepLength(valueMm, direction, stepMm * stepCount, limits);
       if (nextMm === limits.minMm || nextMm === limits.maxMm) {
         haptics.triggerLightImpact();
       }
       setTypingRun(null);
-      applyValue(nextMm, hold.editId);
+      applyValue(nextMm, stepEditId.current);
     },
   );
 

@@ -69,20 +69,21 @@ export function CustomSinkScreen({
             variant="dangerText"
             onPress={() => setIsConfirmingRemoval(true)}
           />
-          <ConfirmDialog
-            visible={isConfirmingRemoval}
-            destructive
-            title={`Remove ${editedModel.name}?`}
-            message="It leaves this project and your list of sinks. Other projects that use it keep it."
-            confirmLabel="Remove"
-            onCancel={() => setIsConfirmingRemoval(false)}
-            onConfirm={() => {
-              setIsConfirmingRemoval(false);
-              dispatch(removeCustomSink(editedModel));
-              dispatch(editProject(projectId, [{ type: 'setSinkModel', sinkId: null }]));
-              leaveScreen();
-            }}
-          />
+          {isConfirmingRemoval && (
+            <ConfirmDialog
+              destructive
+              title={`Remove ${editedModel.name}?`}
+              message="It leaves this project and your list of sinks. Other projects that use it keep it."
+              confirmLabel="Remove"
+              onCancel={() => setIsConfirmingRemoval(false)}
+              onConfirm={() => {
+                setIsConfirmingRemoval(false);
+                dispatch(removeCustomSink(editedModel));
+                dispatch(editProject(projectId, [{ type: 'setSinkModel', sinkId: null }]));
+                leaveScreen();
+              }}
+            />
+          )}
         </>
       )}
       {discardDialog}

@@ -17,16 +17,17 @@ export function CancelSendButton({ send, label }: { send: EmailSend; label: stri
         aria-label={`Cancel the email to ${send.recipient}`}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmDialog
-        visible={isConfirming}
-        destructive
-        title="Cancel this email?"
-        message={`It leaves the queue. If the connection dropped while it was going out, ${send.recipient} may already have it.`}
-        confirmLabel="Cancel email"
-        cancelLabel="Keep it"
-        onCancel={() => setIsConfirming(false)}
-        onConfirm={() => dispatch(cancelSend(send.id))}
-      />
+      {isConfirming && (
+        <ConfirmDialog
+          destructive
+          title="Cancel this email?"
+          message={`It leaves the queue. If the connection dropped while it was going out, ${send.recipient} may already have it.`}
+          confirmLabel="Cancel email"
+          cancelLabel="Keep it"
+          onCancel={() => setIsConfirming(false)}
+          onConfirm={() => dispatch(cancelSend(send.id))}
+        />
+      )}
     </>
   );
 }

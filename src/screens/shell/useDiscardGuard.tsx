@@ -22,7 +22,6 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   return {
     discardDialog: blockedAction && (
       <DiscardDialog
-        visible
         onKeepEditing={() => setBlockedAction(null)}
         onDiscard={() => {
           setBlockedAction(null);

@@ -108,7 +108,6 @@ export function CurrencyScreen(): ReactNode {
       )}
       {rateChoice && (
         <ActionSheet
-          visible
           title="Convert your prices?"
           subtitle="Processing and shade prices, own sinks and service lines"
           onClose={() => setRateChoice(null)}
