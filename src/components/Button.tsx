@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
-import { createThemedStyles, radii, sizes, spacing, useToneColor, type Tone } from './theme';
+import { createThemedStyles, radii, sizes, spacing, type Tone } from './theme';
 import { Touchable } from './Touchable';
 
 const TONE_BY_VARIANT = {
@@ -40,7 +41,6 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const tone = TONE_BY_VARIANT[variant];
-  const spinnerColor = useToneColor(tone);
   const isPlain = variant === 'text' || variant === 'dangerText';
   return (
     <Touchable
@@ -52,7 +52,7 @@ export function Button({
       style={[styles.button, isPlain ? styles.plain : [styles[size], styles[variant]], style]}
     >
       {loading ? (
-        <ActivityIndicator aria-hidden color={spinnerColor} />
+        <Spinner tone={tone} />
       ) : (
         icon && <Icon icon={icon} tone={tone} size={isPlain ? 16 : 19} />
       )}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from './Button';
 import { useIsLargeText } from './fontScale';
 import type { IconComponent } from './Icon';
 import { Illustration, type IllustrationName } from './illustrations/Illustration';
 import { Text } from './Text';
 import { spacing } from './theme';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -22,7 +22,7 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactElement {
   // Above the keyboard, or with large text, the illustration would push the message out of view.
-  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>

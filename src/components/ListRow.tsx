@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { formatAccessibleName } from './accessibleName';
 import { useIsLargeText } from './fontScale';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -68,7 +69,7 @@ export function ListRow({
     <View style={styles.row}>
       {onPress ? (
         <Touchable
-          aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+          aria-label={formatAccessibleName([title, subtitle, value])}
           disabled={disabled}
           onPress={() => onPress()}
           style={styles.content}

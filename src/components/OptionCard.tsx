@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { formatAccessibleName } from './accessibleName';
 import { Text } from './Text';
 import { createThemedStyles, radii, sizes, spacing } from './theme';
 import { Touchable } from './Touchable';
@@ -35,7 +36,7 @@ export function OptionCard({
   return (
     <Touchable
       role={role}
-      aria-label={[title, subtitle, disabledReason].filter(Boolean).join(', ')}
+      aria-label={formatAccessibleName([title, subtitle, disabledReason])}
       aria-checked={selected}
       disabled={isDisabled}
       disabledStyle={styles.disabledCard}

@@ -3,7 +3,7 @@ import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-n
 import { useImageUri } from './ImageUriProvider';
 import { createThemedStyles, radii } from './theme';
 
-interface SwatchProps {
+export interface SwatchProps {
   imageReference?: string | null;
   /** Shows while the image loads, and alone when there is none. */
   colorHex?: string;

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { TabScreen } from '../../components/TabScreen';
+import { useIsKeyboardVisible } from '../../components/useIsKeyboardVisible';
 import { findRecord, type Shade } from '../../domain/collection';
 import { selectCollection } from '../../store/collection/selectors';
 import { updateOutcomeDismissed } from '../../store/collection/slice';
@@ -19,11 +19,16 @@ export function CatalogScreen(): ReactNode {
   );
   const showDetails = useCallback((shade: Shade) => setOpenShadeId(shade.id), []);
   // On a small phone, the status and the keyboard would leave no room for the results.
-  const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   // Leaving the tab dismisses an update's outcome, which the user has then seen.
   useFocusEffect(useCallback(() => () => dispatch(updateOutcomeDismissed()), [dispatch]));
   return (
-    <TabScreen title="Catalog" header={!isTyping && <CollectionStatus />} scrollable={false} wide>
+    <TabScreen
+      title="Catalog"
+      header={!isKeyboardVisible && <CollectionStatus />}
+      scrollable={false}
+      wide
+    >
       <ShadeBrowser cellRole="button" onPressShade={showDetails} />
       {openShade && <ShadeDetailSheet shade={openShade} onClose={() => setOpenShadeId(null)} />}
     </TabScreen>

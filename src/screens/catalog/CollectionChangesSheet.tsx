@@ -6,8 +6,8 @@ import { Icon } from '../../components/Icon';
 import { InlineMessage } from '../../components/InlineMessage';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
+import { ShadeSwatch } from '../../components/ShadeSwatch';
 import { Sheet } from '../../components/Sheet';
-import { Swatch } from '../../components/Swatch';
 import { createThemedStyles, radii } from '../../components/theme';
 import type { RecordChange } from '../../domain/collection';
 import type { DecimalValue } from '../../domain/money';
@@ -36,14 +36,7 @@ function describeRecord(record: RecordChange['record']): { label: string; priceU
 function RecordPicture({ record }: Pick<RecordChange, 'record'>): ReactElement {
   const styles = useStyles();
   if ('swatchUrl' in record) {
-    return (
-      <Swatch
-        imageReference={record.swatchUrl}
-        colorHex={record.colorHex}
-        size={PICTURE_SIZE}
-        radius={radii.small}
-      />
-    );
+    return <ShadeSwatch shade={record} size={PICTURE_SIZE} radius={radii.small} />;
   }
   return (
     <View style={styles.iconTile}>

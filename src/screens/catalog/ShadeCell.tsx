@@ -2,8 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import Heart from 'lucide-react-native/icons/heart';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatAccessibleName } from '../../components/accessibleName';
 import { Icon } from '../../components/Icon';
-import { Swatch } from '../../components/Swatch';
+import { ShadeSwatch } from '../../components/ShadeSwatch';
 import { Text } from '../../components/Text';
 import { createThemedStyles, radii, spacing } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
@@ -33,9 +34,13 @@ export const ShadeCell = memo(function ShadeGridCell({
   onPress,
 }: ShadeCellProps) {
   const styles = useStyles();
-  const label = [shade.name, shade.articleCode, shade.group, totalText, isFavorite && 'favourite']
-    .filter(Boolean)
-    .join(', ');
+  const label = formatAccessibleName([
+    shade.name,
+    shade.articleCode,
+    shade.group,
+    totalText,
+    isFavorite && 'favourite',
+  ]);
   return (
     <Touchable
       role={role}
@@ -45,7 +50,7 @@ export const ShadeCell = memo(function ShadeGridCell({
       style={styles.cell}
     >
       <View style={styles.picture}>
-        <Swatch imageReference={shade.swatchUrl} colorHex={shade.colorHex} />
+        <ShadeSwatch shade={shade} />
         {isSelected && (
           <View style={[StyleSheet.absoluteFill, styles.selectionRing]}>
             <View style={[styles.mark, styles.selectionMark]}>

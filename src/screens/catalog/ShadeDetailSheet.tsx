@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { ShadeSwatch } from '../../components/ShadeSwatch';
 import { Sheet } from '../../components/Sheet';
-import { Swatch } from '../../components/Swatch';
 import { Text } from '../../components/Text';
 import { radii, spacing } from '../../components/theme';
 import type { Shade } from '../../domain/collection';
@@ -48,9 +48,8 @@ export function ShadeDetailSheet({ shade, onClose }: ShadeDetailSheetProps): Rea
         />
       }
     >
-      <Swatch
-        imageReference={shade.swatchUrl}
-        colorHex={shade.colorHex}
+      <ShadeSwatch
+        shade={shade}
         radius={radii.card}
         style={windowHeight < MIN_SQUARE_SWATCH_WINDOW_HEIGHT && styles.lowSwatch}
       />

@@ -1,6 +1,7 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { memo, useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RESULT_LIST_PROPS, useScrollReset } from '../../components/resultList';
 import { sizes, spacing } from '../../components/theme';
 import type { Shade } from '../../domain/collection';
 import { CELL_GAP, ShadeCell, type ShadeCellRole } from './ShadeCell';
@@ -10,8 +11,6 @@ const MIN_CELL_WIDTH = { phone: 104, tablet: 150 };
 const MIN_COLUMN_COUNT = 2;
 /** Allows for a total that has one more digit than the typical one. */
 const WIDTH_PER_TOTAL_CHARACTER = 9;
-/** Keeping a shade in view would fight the return to the top after each search. */
-const NO_POSITION_KEEPING = { disabled: true };
 
 /** What a screen decides about the cells. Stable values keep them from rendering again. */
 export interface ShadeGridOptions {
@@ -57,12 +56,7 @@ export const ShadeGrid = memo(function VirtualizedShadeGrid({
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [gridWidth, setGridWidth] = useState(windowWidth);
   const [gridHeight, setGridHeight] = useState(0);
-  const listRef = useRef<FlashListRef<Shade>>(null);
-  useLayoutEffect(() => {
-    if (listRef.current?.getAbsoluteLastScrollOffset()) {
-      listRef.current.scrollToTop({ animated: false });
-    }
-  }, [searchKey]);
+  const listRef = useScrollReset<Shade>(searchKey);
 
   const renderShade = useCallback<ListRenderItem<Shade>>(
     ({ item: shade }) => (
@@ -92,11 +86,9 @@ export const ShadeGrid = memo(function VirtualizedShadeGrid({
         renderItem={renderShade}
         keyExtractor={shade => shade.id}
         numColumns={getColumnCount(gridWidth, fontScale, typicalTotalLength)}
-        maintainVisibleContentPosition={NO_POSITION_KEEPING}
         ListEmptyComponent={emptyState}
         ListEmptyComponentStyle={[styles.emptyState, { minHeight: gridHeight - bottomInset }]}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
+        {...RESULT_LIST_PROPS}
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
       />
     </View>

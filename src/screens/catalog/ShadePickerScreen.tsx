@@ -1,13 +1,13 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InlineMessage } from '../../components/InlineMessage';
+import { ShadeSwatch } from '../../components/ShadeSwatch';
 import { StackScreen } from '../../components/StackScreen';
-import { Swatch } from '../../components/Swatch';
 import { Text } from '../../components/Text';
 import { radii, spacing } from '../../components/theme';
+import { useIsKeyboardVisible } from '../../components/useIsKeyboardVisible';
 import type { Shade } from '../../domain/collection';
 import type { Project } from '../../domain/project';
 import { useAppSelector } from '../../store/hooks';
@@ -18,12 +18,7 @@ import { useShadeChoice } from './useShadeChoice';
 function CurrentShade({ shade, totalText }: { shade: Shade; totalText: string }): ReactElement {
   return (
     <View accessible style={styles.currentShade}>
-      <Swatch
-        imageReference={shade.swatchUrl}
-        colorHex={shade.colorHex}
-        size={40}
-        radius={radii.small}
-      />
+      <ShadeSwatch shade={shade} size={40} radius={radii.small} />
       <View style={styles.currentName}>
         <Text variant="caption" tone={shade.active ? 'secondary' : 'warning'}>
           {shade.active ? 'Current shade' : 'Shade discontinued'}
@@ -48,15 +43,15 @@ function ShadePicker({ project }: { project: Project }): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { currentShade, blockingMessage, formatShadeTotal, applyShade } = useShadeChoice(project);
-  const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const selectedIds = useMemo(() => [project.shadeId], [project.shadeId]);
   return (
     <StackScreen
       title="Choose a shade"
-      onBack={() => navigation.goBack()}
+      onBack={navigation.goBack}
       header={
         <>
-          {currentShade && !isTyping && (
+          {currentShade && !isKeyboardVisible && (
             <CurrentShade shade={currentShade} totalText={formatShadeTotal(currentShade)} />
           )}
           <InlineMessage message={blockingMessage} />

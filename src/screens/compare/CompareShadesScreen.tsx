@@ -57,7 +57,7 @@ function ShadeComparison({ project }: { project: Project }): ReactElement {
   return (
     <StackScreen
       title="Compare shades"
-      onBack={() => navigation.goBack()}
+      onBack={navigation.goBack}
       footer={
         <Button
           label="Add or change shades"

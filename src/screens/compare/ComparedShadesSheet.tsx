@@ -1,13 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { InlineMessage } from '../../components/InlineMessage';
 import { ScrollRow } from '../../components/ScrollRow';
 import { Sheet } from '../../components/Sheet';
 import { spacing } from '../../components/theme';
+import { useIsKeyboardVisible } from '../../components/useIsKeyboardVisible';
 import { useStableCallback } from '../../components/useStableCallback';
 import { COMPARED_SHADE_COUNT, type Shade } from '../../domain/collection';
 import { ShadeBrowser } from '../catalog/ShadeBrowser';
@@ -31,7 +31,7 @@ export function ComparedShadesSheet({
   const [shades, setShades] = useState(initialShades);
   const [wasLimitReached, setWasLimitReached] = useState(false);
   // Above the keyboard, the footer would leave no room for the results.
-  const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const hasEnoughShades = shades.length >= MIN_COUNT;
 
   const toggleShade = useStableCallback((shade: Shade) => {
@@ -49,7 +49,7 @@ export function ComparedShadesSheet({
       onClose={onClose}
       scrollable={false}
       footer={
-        !isTyping && (
+        !isKeyboardVisible && (
           <>
             <InlineMessage
               message={

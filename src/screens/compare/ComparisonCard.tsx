@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatAccessibleName } from '../../components/accessibleName';
 import { Amount } from '../../components/Amount';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { SceneThumbnail } from '../../components/scene/SceneThumbnail';
-import { Swatch } from '../../components/Swatch';
+import { ShadeSwatch } from '../../components/ShadeSwatch';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
 import type { CollectionRecords, Shade } from '../../domain/collection';
@@ -52,17 +53,12 @@ export function ComparisonCard({
         focus="shade"
         detail="full"
       />
-      <Swatch
-        imageReference={shade.swatchUrl}
-        colorHex={shade.colorHex}
-        radius={0}
-        style={{ aspectRatio: width / stoneHeight }}
-      />
+      <ShadeSwatch shade={shade} radius={0} style={{ aspectRatio: width / stoneHeight }} />
       <View style={styles.body}>
         <View
           accessible
           role="group"
-          aria-label={[shade.name, codeText, totalText, comparisonText].filter(Boolean).join(', ')}
+          aria-label={formatAccessibleName([shade.name, codeText, totalText, comparisonText])}
           style={styles.details}
         >
           <View>

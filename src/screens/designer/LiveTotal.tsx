@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatAccessibleName } from '../../components/accessibleName';
 import { Amount } from '../../components/Amount';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -44,7 +45,7 @@ export function LiveTotal({
   useAnnouncement(blockingMessage);
   return (
     <Touchable
-      aria-label={[`Estimated total ${total}`, blockingMessage].filter(Boolean).join(', ')}
+      aria-label={formatAccessibleName([`Estimated total ${total}`, blockingMessage])}
       onPress={onPress}
       style={styles.target}
     >

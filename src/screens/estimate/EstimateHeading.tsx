@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Swatch } from '../../components/Swatch';
+import { ShadeSwatch } from '../../components/ShadeSwatch';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
 import { findRecord, type CollectionRecords } from '../../domain/collection';
@@ -21,7 +21,7 @@ export function EstimateHeading({
   const shade = findRecord(collection.shades, project.shadeId);
   return (
     <View style={styles.heading}>
-      {shade && <Swatch imageReference={shade.swatchUrl} colorHex={shade.colorHex} size={64} />}
+      {shade && <ShadeSwatch shade={shade} size={64} />}
       <View style={styles.texts}>
         <Text role="heading" variant="title">
           {project.name}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatAccessibleName } from '../../components/accessibleName';
 import { Badge } from '../../components/Badge';
 import { ListSection } from '../../components/ListSection';
 import { Text } from '../../components/Text';
@@ -14,7 +15,7 @@ function EstimateRowView({ label, detail, value, isOverridden }: EstimateRow): R
   return (
     <View
       accessible
-      aria-label={[label, isOverridden && OVERRIDE_LABEL, detail, value].filter(Boolean).join(', ')}
+      aria-label={formatAccessibleName([label, isOverridden && OVERRIDE_LABEL, detail, value])}
       style={styles.row}
     >
       <View style={styles.line}>

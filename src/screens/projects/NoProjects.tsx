@@ -1,12 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenBody } from '../../components/ScreenBody';
-import { useTheme } from '../../components/theme';
+import { Spinner } from '../../components/Spinner';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsFullyLoaded } from '../../store/launch/slice';
 import { selectSortedProjects } from '../../store/projects/selectors';
+import { NoProjectsFound } from './NoProjectsFound';
 
 interface NoProjectsProps {
   onClearQuery: () => void;
@@ -15,27 +15,15 @@ interface NoProjectsProps {
 
 /** Says why the list is empty, once every project is loaded. */
 export function NoProjects({ onClearQuery, onCreate }: NoProjectsProps): ReactNode {
-  const { colors } = useTheme();
   const isFullyLoaded = useAppSelector(selectIsFullyLoaded);
   const hasProjects = useAppSelector(state => selectSortedProjects(state).length > 0);
   if (!isFullyLoaded) {
-    return (
-      <ActivityIndicator
-        aria-label="Loading projects"
-        color={colors.accent}
-        style={styles.spinner}
-      />
-    );
+    return <Spinner label="Loading projects" fill />;
   }
   return (
     <ScreenBody>
       {hasProjects ? (
-        <EmptyState
-          illustration="noResults"
-          title="No projects found"
-          message="Check the spelling, or try part of the project’s name or shade."
-          action={{ label: 'Show all projects', onPress: onClearQuery }}
-        />
+        <NoProjectsFound onClearQuery={onClearQuery} />
       ) : (
         <EmptyState
           illustration="projects"
@@ -47,5 +35,3 @@ export function NoProjects({ onClearQuery, onCreate }: NoProjectsProps): ReactNo
     </ScreenBody>
   );
 }
-
-const styles = StyleSheet.create({ spinner: { flex: 1 } });

@@ -7,7 +7,7 @@ import { useIsLargeText } from '../../components/fontScale';
 import { IconButton } from '../../components/IconButton';
 import { SceneThumbnail } from '../../components/scene';
 import { APPEARANCE_BY_SEVERITY } from '../../components/severity';
-import { Swatch } from '../../components/Swatch';
+import { ShadeSwatch } from '../../components/ShadeSwatch';
 import { Text } from '../../components/Text';
 import { radii, sizes, spacing } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
@@ -80,14 +80,7 @@ export const ProjectCard = memo(function ProjectCardView({
           </View>
           <View style={styles.row}>
             <View style={[styles.mainText, styles.details, isLargeText && styles.fullWidth]}>
-              {shade && (
-                <Swatch
-                  imageReference={shade.swatchUrl}
-                  colorHex={shade.colorHex}
-                  size={16}
-                  radius={radii.pill}
-                />
-              )}
+              {shade && <ShadeSwatch shade={shade} size={16} radius={radii.pill} />}
               <Text variant="caption" tone="secondary" style={styles.mainText}>
                 {details}
               </Text>

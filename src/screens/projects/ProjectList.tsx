@@ -1,6 +1,7 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RESULT_LIST_PROPS, useScrollReset } from '../../components/resultList';
 import { spacing } from '../../components/theme';
 import type { Project } from '../../domain/project';
 import { NoProjects } from './NoProjects';
@@ -11,8 +12,6 @@ import { useToday } from './useToday';
 
 const SIDE_PADDING = spacing.screen - CARD_GAP / 2;
 const MIN_COLUMN_WIDTH = 320;
-/** Keeping a card in view would hide a project that moves to the top. */
-const NO_POSITION_KEEPING = { disabled: true };
 
 interface ProjectListProps {
   query: string;
@@ -38,13 +37,7 @@ export function ProjectList({
   const columnCount = Math.max(1, Math.floor(contentWidth / (MIN_COLUMN_WIDTH * fontScale)));
   const cardWidth = contentWidth / columnCount - CARD_GAP;
 
-  const listRef = useRef<FlashListRef<Project>>(null);
-  const firstProjectId = projects[0]?.id;
-  useLayoutEffect(() => {
-    if (listRef.current?.getAbsoluteLastScrollOffset()) {
-      listRef.current.scrollToTop({ animated: false });
-    }
-  }, [query, firstProjectId]);
+  const listRef = useScrollReset<Project>(`${projects[0]?.id}:${query}`);
 
   const openMenu = useCallback((project: Project) => {
     Keyboard.dismiss();
@@ -78,9 +71,7 @@ export function ProjectList({
           renderItem={renderProject}
           keyExtractor={project => project.id}
           numColumns={columnCount}
-          maintainVisibleContentPosition={NO_POSITION_KEEPING}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
+          {...RESULT_LIST_PROPS}
           contentContainerStyle={styles.content}
         />
       )}

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
+import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
-import { useTheme } from '../../components/theme';
 import { useToast } from '../../components/ToastProvider';
 import type { Project } from '../../domain/project';
 import {
@@ -44,7 +43,6 @@ export function AddToQuoteSheet({
 }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const { showToast } = useToast();
   const isFullyLoaded = useAppSelector(selectIsFullyLoaded);
   const quoteCount = useAppSelector(selectSortedQuotes).length;
@@ -80,7 +78,7 @@ export function AddToQuoteSheet({
           onChangeText={setQuery}
         />
       )}
-      {!isFullyLoaded && <ActivityIndicator aria-label="Loading quotes" color={colors.accent} />}
+      {!isFullyLoaded && <Spinner label="Loading quotes" />}
       {isFullyLoaded && quotes.length === 0 && (
         <Text tone="secondary">No quotes found. Check the spelling, or start a new quote.</Text>
       )}

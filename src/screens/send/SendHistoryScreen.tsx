@@ -1,12 +1,13 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
+import { Spinner } from '../../components/Spinner';
 import { StackScreen } from '../../components/StackScreen';
-import { createThemedStyles, radii, spacing, useTheme } from '../../components/theme';
+import { createThemedStyles, radii, spacing } from '../../components/theme';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsFullyLoaded } from '../../store/launch/slice';
 import { selectSortedSends } from '../../store/outbox/selectors';
@@ -18,7 +19,6 @@ export function SendHistoryScreen(_props: StaticScreenProps<undefined>): ReactNo
   const isFullyLoaded = useAppSelector(selectIsFullyLoaded);
   const insets = useSafeAreaInsets();
   const styles = useStyles();
-  const { colors } = useTheme();
 
   if (!isFullyLoaded || sends.length === 0) {
     return (
@@ -34,11 +34,7 @@ export function SendHistoryScreen(_props: StaticScreenProps<undefined>): ReactNo
             }}
           />
         ) : (
-          <ActivityIndicator
-            aria-label="Loading emails"
-            color={colors.accent}
-            style={styles.spinner}
-          />
+          <Spinner label="Loading emails" fill />
         )}
       </StackScreen>
     );
@@ -67,7 +63,6 @@ export function SendHistoryScreen(_props: StaticScreenProps<undefined>): ReactNo
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  spinner: { flex: 1 },
   content: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
   row: { backgroundColor: colors.surface },
   firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },

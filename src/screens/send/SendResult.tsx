@@ -1,11 +1,12 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { APPEARANCE_BY_SEVERITY } from '../../components/severity';
+import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { radii, spacing, useTheme } from '../../components/theme';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -37,7 +38,7 @@ export function SendResult({
       <View style={styles.status}>
         <View style={[styles.symbol, { backgroundColor: colors[background] }]}>
           {send.status === 'sending' && isOnline ? (
-            <ActivityIndicator aria-hidden size="large" color={colors.accent} />
+            <Spinner size="large" />
           ) : (
             <Icon icon={icon} tone={tone} size={38} />
           )}

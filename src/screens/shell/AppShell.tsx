@@ -1,7 +1,8 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
-import { ActivityIndicator, StatusBar, View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { Spinner } from '../../components/Spinner';
 import { createThemedStyles, useTheme } from '../../components/theme';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { launchApp } from '../../store/launch/launchApp';
@@ -24,9 +25,7 @@ export function AppShell(): ReactNode {
   return (
     <View style={styles.shell}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {isLoading && (
-        <ActivityIndicator aria-label="Opening Vanitone" size="large" color={colors.accent} />
-      )}
+      {isLoading && <Spinner label="Opening Vanitone" size="large" />}
       {hasFailed && (
         <EmptyState
           illustration="error"

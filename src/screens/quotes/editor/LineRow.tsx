@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { formatAccessibleName } from '../../../components/accessibleName';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -43,9 +44,7 @@ function LineRowView({ quoteId, line, lineNumber, currency, onEdit }: LineRowPro
     <View style={styles.row}>
       <View style={styles.heading}>
         <Touchable
-          aria-label={[`Line ${lineNumber}`, projectName, label, description]
-            .filter(Boolean)
-            .join(', ')}
+          aria-label={formatAccessibleName([`Line ${lineNumber}`, projectName, label, description])}
           accessibilityHint="Opens the design"
           disabled={!project}
           disabledStyle={styles.deletedDesign}

@@ -13,6 +13,7 @@ import { MAX_QUOTE_LINE_COUNT, type QuoteLine } from '../../../domain/quote';
 import { selectCollection } from '../../../store/collection/selectors';
 import { useAppSelector } from '../../../store/hooks';
 import { selectDisplayUnit } from '../../../store/settings/selectors';
+import { NoProjectsFound } from '../../projects/NoProjectsFound';
 import { useMatchingProjects } from '../../projects/useMatchingProjects';
 import { describeTop } from '../quoteLabels';
 import { TopThumbnail } from '../TopThumbnail';
@@ -103,11 +104,7 @@ export function TopPickerSheet({ lines, onPick, onClose }: TopPickerSheetProps):
               message="Design a top under Projects, then add it to this quote."
             />
           ) : (
-            <EmptyState
-              illustration="noResults"
-              title="No projects found"
-              message="Check the spelling, or try part of the project’s name or shade."
-            />
+            <NoProjectsFound />
           )
         }
       />

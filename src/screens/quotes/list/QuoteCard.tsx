@@ -1,6 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatAccessibleName } from '../../../components/accessibleName';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
@@ -47,7 +48,7 @@ export const QuoteCard = memo(function QuoteCardView({
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={labelParts.filter(Boolean).join(', ')}
+        aria-label={formatAccessibleName(labelParts)}
         onPress={() => onOpen(quoteId)}
         style={styles.content}
       >

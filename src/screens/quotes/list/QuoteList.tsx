@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
+import { RESULT_LIST_PROPS } from '../../../components/resultList';
 import { ScreenBody } from '../../../components/ScreenBody';
-import { spacing, useTheme } from '../../../components/theme';
+import { Spinner } from '../../../components/Spinner';
+import { spacing } from '../../../components/theme';
 import { useStableCallback } from '../../../components/useStableCallback';
 import type { Quote } from '../../../domain/quote';
 import { useAppSelector } from '../../../store/hooks';
@@ -17,8 +19,6 @@ import { useMatchingQuotes } from '../useMatchingQuotes';
 import { QUOTE_CARD_GAP, QuoteCard } from './QuoteCard';
 
 const TWO_COLUMN_MIN_WIDTH = 760;
-/** Keeping a card in view would hide a quote that moves to the top. */
-const NO_POSITION_KEEPING = { disabled: true };
 
 interface QuoteListProps {
   query: string;
@@ -28,7 +28,6 @@ interface QuoteListProps {
 
 export function QuoteList({ query, onClearQuery, onCreate }: QuoteListProps): ReactNode {
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const todayMs = useToday();
   // A card's total and status need every project and revision.
@@ -45,9 +44,7 @@ export function QuoteList({ query, onClearQuery, onCreate }: QuoteListProps): Re
   });
 
   if (!isFullyLoaded) {
-    return (
-      <ActivityIndicator aria-label="Loading quotes" color={colors.accent} style={styles.spinner} />
-    );
+    return <Spinner label="Loading quotes" fill />;
   }
   if (quotes.length === 0) {
     return (
@@ -80,9 +77,7 @@ export function QuoteList({ query, onClearQuery, onCreate }: QuoteListProps): Re
         )}
         keyExtractor={quote => quote.id}
         numColumns={width >= TWO_COLUMN_MIN_WIDTH * fontScale ? 2 : 1}
-        maintainVisibleContentPosition={NO_POSITION_KEEPING}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
+        {...RESULT_LIST_PROPS}
         contentContainerStyle={styles.content}
       />
       <QuoteMenu quote={menuQuote} onClose={() => setMenuQuote(null)} />
@@ -91,6 +86,5 @@ export function QuoteList({ query, onClearQuery, onCreate }: QuoteListProps): Re
 }
 
 const styles = StyleSheet.create({
-  spinner: { flex: 1 },
   content: { paddingHorizontal: spacing.screen - QUOTE_CARD_GAP / 2, paddingBottom: spacing.md },
 });

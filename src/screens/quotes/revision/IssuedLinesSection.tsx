@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatAccessibleName } from '../../../components/accessibleName';
 import { FullScreenDrawing } from '../../../components/drawing/FullScreenDrawing';
 import { ListSection } from '../../../components/ListSection';
 import { Text } from '../../../components/Text';
@@ -48,7 +49,7 @@ export function IssuedLinesSection({ revision }: { revision: QuoteRevision }): R
           return (
             <Touchable
               key={index}
-              aria-label={[`Line ${index + 1}`, ...texts].filter(Boolean).join(', ')}
+              aria-label={formatAccessibleName([`Line ${index + 1}`, ...texts])}
               onPress={() => setOpenLine(line)}
               style={styles.row}
             >

@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider } from '../../../components/Divider';
 import { ListRow } from '../../../components/ListRow';
-import { Swatch } from '../../../components/Swatch';
+import { RESULT_LIST_PROPS, useScrollReset } from '../../../components/resultList';
+import { ShadeSwatch } from '../../../components/ShadeSwatch';
 import { radii, spacing } from '../../../components/theme';
 import type { Shade } from '../../../domain/collection';
 import { formatMoney } from '../../../domain/money';
@@ -28,8 +29,7 @@ export function ShadePriceList({
   onPressPrice,
 }: ShadePriceListProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const listRef = useRef<FlashListRef<Shade>>(null);
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [searchKey]);
+  const listRef = useScrollReset<Shade>(searchKey);
 
   function renderShade({ item: shade }: { item: Shade }): ReactElement {
     const price = describeShadePrice(shade, pricing);
@@ -40,14 +40,7 @@ export function ShadePriceList({
         subtitleTone={price.isOverridden ? 'accent' : 'secondary'}
         value={formatMoney(price.unitPrice, pricing.currency)}
         valueTone={price.isOverridden ? 'accent' : 'primary'}
-        leading={
-          <Swatch
-            imageReference={shade.swatchUrl}
-            colorHex={shade.colorHex}
-            size={40}
-            radius={radii.small}
-          />
-        }
+        leading={<ShadeSwatch shade={shade} size={40} radius={radii.small} />}
         onPress={() => onPressPrice(price)}
       />
     );
@@ -62,9 +55,7 @@ export function ShadePriceList({
         keyExtractor={shade => shade.id}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={emptyState}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
+        {...RESULT_LIST_PROPS}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       />
     </View>

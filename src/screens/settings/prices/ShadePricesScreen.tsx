@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { StackScreen } from '../../../components/StackScreen';
-import { createSearchMatcher, createSearchText } from '../../../domain/search';
+import { useSearch } from '../../../components/useSearch';
+import type { Shade } from '../../../domain/collection';
 import { selectCollection } from '../../../store/collection/selectors';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPricing } from '../../../store/settings/selectors';
@@ -14,6 +15,10 @@ import { ShadePriceList } from './ShadePriceList';
 
 type Scope = 'all' | 'overridden';
 
+function listSearchFields(shade: Shade): string[] {
+  return [shade.name, shade.articleCode, shade.group];
+}
+
 export function ShadePricesScreen(): ReactNode {
   const navigation = useNavigation();
   const pricing = useAppSelector(selectPricing);
@@ -22,23 +27,12 @@ export function ShadePricesScreen(): ReactNode {
   const [scope, setScope] = useState<Scope>('all');
   const [editedPrice, setEditedPrice] = useState<OverridablePrice | null>(null);
   // The Catalog's index leaves out discontinued shades, whose overrides must stay editable.
-  const entries = useMemo(
-    () =>
-      shades.map(shade => ({
-        shade,
-        searchText: createSearchText([shade.name, shade.articleCode, shade.group]),
-      })),
-    [shades],
-  );
+  const matchingShades = useSearch(shades, query, listSearchFields);
   const overriddenIds = new Set(Object.keys(pricing.shadePriceOverrides));
   const overrideCount = shades.filter(shade => overriddenIds.has(shade.id)).length;
-  const matchesQuery = createSearchMatcher(query);
-  const listedShades = entries
-    .filter(
-      ({ shade, searchText }) =>
-        (scope === 'all' || overriddenIds.has(shade.id)) && matchesQuery(searchText),
-    )
-    .map(entry => entry.shade);
+  const listedShades = matchingShades.filter(
+    shade => scope === 'all' || overriddenIds.has(shade.id),
+  );
 
   function renderEmptyState(): ReactElement {
     const action = {
