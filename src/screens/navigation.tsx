@@ -11,9 +11,18 @@ import { FullSceneScreen } from './designer/FullSceneScreen';
 import { DrawingScreen } from './drawing/DrawingScreen';
 import { EstimateScreen } from './estimate/EstimateScreen';
 import { ProjectsScreen } from './projects/ProjectsScreen';
-import { QUOTE_SCREENS } from './quotes/routes';
+import { QuoteScreen } from './quotes/editor/QuoteScreen';
+import { RevisionScreen } from './quotes/revision/RevisionScreen';
+import { SendHistoryScreen } from './send/SendHistoryScreen';
 import { SendScreen } from './send/SendScreen';
-import { SETTINGS_SCREENS } from './settings/routes';
+import { AboutScreen } from './settings/AboutScreen';
+import { BackupScreen } from './settings/backup/BackupScreen';
+import { CompanyDetailsScreen } from './settings/details/CompanyDetailsScreen';
+import { QuoteDefaultsScreen } from './settings/details/QuoteDefaultsScreen';
+import { SenderDetailsScreen } from './settings/details/SenderDetailsScreen';
+import { CurrencyScreen } from './settings/prices/CurrencyScreen';
+import { ProcessingPricesScreen } from './settings/prices/ProcessingPricesScreen';
+import { ShadePricesScreen } from './settings/prices/ShadePricesScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { TabBar } from './shell/TabBar';
 
@@ -40,8 +49,17 @@ const RootStack = createNativeStackNavigator({
     Estimate: EstimateScreen,
     Drawing: { screen: DrawingScreen, options: { fullScreenGestureEnabled: false } },
     Send: SendScreen,
-    ...QUOTE_SCREENS,
-    ...SETTINGS_SCREENS,
+    Quote: QuoteScreen,
+    QuoteRevision: RevisionScreen,
+    SenderDetails: SenderDetailsScreen,
+    SendHistory: SendHistoryScreen,
+    Currency: CurrencyScreen,
+    ProcessingPrices: ProcessingPricesScreen,
+    ShadePrices: ShadePricesScreen,
+    CompanyDetails: CompanyDetailsScreen,
+    QuoteDefaults: QuoteDefaultsScreen,
+    Backup: BackupScreen,
+    About: AboutScreen,
   },
 });
 

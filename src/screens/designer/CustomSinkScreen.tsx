@@ -17,7 +17,7 @@ import { removeCustomSink, saveCustomSink } from '../../store/designer/customSin
 import { editProject } from '../../store/designer/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/selectors';
-import { useDiscardGuard } from '../shell/useDiscardGuard';
+import { useDiscardGuard } from '../common/useDiscardGuard';
 import { CustomSinkFields } from './sink/CustomSinkFields';
 import type { DesignProps } from './useDesign';
 

@@ -8,7 +8,6 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { DrawingCard } from '../../components/drawing/DrawingCard';
 import { DrawingTables } from '../../components/drawing/DrawingTables';
-import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { InlineMessage } from '../../components/InlineMessage';
 import { StackScreen } from '../../components/StackScreen';
@@ -19,6 +18,7 @@ import { selectCollection } from '../../store/collection/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectProject } from '../../store/projects/selectors';
 import { selectDisplayUnit } from '../../store/settings/selectors';
+import { NotFoundScreen } from '../common/NotFoundScreen';
 import { DrawingViewer } from './DrawingViewer';
 import { ExportSheet } from './ExportSheet';
 
@@ -98,19 +98,16 @@ function ProjectDrawing({ project }: { project: Project }): ReactNode {
 }
 
 export function DrawingScreen({ route }: StaticScreenProps<{ projectId: string }>): ReactNode {
-  const navigation = useNavigation();
   const project = useAppSelector(state => selectProject(state, route.params.projectId));
   if (project) {
     return <ProjectDrawing project={project} />;
   }
   return (
-    <StackScreen title="Drawing" onBack={navigation.goBack}>
-      <EmptyState
-        illustration="error"
-        title="Project not found"
-        message="This project has been deleted."
-        action={{ label: 'Go back', onPress: navigation.goBack }}
-      />
-    </StackScreen>
+    <NotFoundScreen
+      screenTitle="Drawing"
+      illustration="error"
+      title="Project not found"
+      message="This project has been deleted."
+    />
   );
 }

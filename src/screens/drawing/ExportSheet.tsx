@@ -1,26 +1,20 @@
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
-import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { Button } from '../../components/Button';
-import { InlineMessage } from '../../components/InlineMessage';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
+import { Spinner } from '../../components/Spinner';
 import { SwitchRow } from '../../components/SwitchRow';
-import { useTheme } from '../../components/theme';
-import { createFileName, PAPERS } from '../../domain/documents';
+import { createFileName } from '../../domain/documents';
 import type { Project } from '../../domain/project';
-import { paperSizeSchema } from '../../domain/settings';
-import { getExportErrorMessage, shareProjectDxf, shareProjectPdf } from '../../store/documents';
+import { shareProjectDxf, shareProjectPdf } from '../../store/documents';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/selectors';
 import { settingsChanged } from '../../store/settings/slice';
-
-type ExportFormat = 'pdf' | 'dxf';
-
-const PAPER_OPTIONS = paperSizeSchema.options.map(value => ({ value, label: PAPERS[value].label }));
+import { ExportFooter } from '../common/ExportFooter';
+import { PAPER_OPTIONS } from '../common/paperOptions';
+import { useFileExport } from '../common/useFileExport';
 
 export function ExportSheet({
   project,
@@ -30,25 +24,9 @@ export function ExportSheet({
   onClose: () => void;
 }): ReactElement {
   const dispatch = useAppDispatch();
-  const { colors } = useTheme();
   const paperSize = useAppSelector(state => selectSettings(state).paperSize);
   const [includeEstimate, setIncludeEstimate] = useState(false);
-  const [pendingFormat, setPendingFormat] = useState<ExportFormat | null>(null);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-
-  async function exportFile(format: ExportFormat): Promise<void> {
-    setPendingFormat(format);
-    setErrorMessage(null);
-    try {
-      await dispatch(
-        format === 'pdf' ? shareProjectPdf(project, { includeEstimate }) : shareProjectDxf(project),
-      );
-      onClose();
-    } catch (error) {
-      setErrorMessage(getExportErrorMessage(error));
-      setPendingFormat(null);
-    }
-  }
+  const { pendingFormat, errorMessage, exportFile } = useFileExport(onClose);
 
   return (
     <Sheet
@@ -56,16 +34,11 @@ export function ExportSheet({
       subtitle={createFileName(project.name, 'pdf')}
       onClose={onClose}
       footer={
-        <>
-          <InlineMessage tone="danger" message={errorMessage} />
-          <Button
-            label={pendingFormat === 'pdf' ? 'Creating PDF…' : 'Share PDF'}
-            icon={Share}
-            loading={pendingFormat === 'pdf'}
-            disabled={pendingFormat === 'dxf'}
-            onPress={() => exportFile('pdf')}
-          />
-        </>
+        <ExportFooter
+          pendingFormat={pendingFormat}
+          errorMessage={errorMessage}
+          onSharePdf={() => exportFile('pdf', shareProjectPdf(project, { includeEstimate }))}
+        />
       }
     >
       <SegmentedControl
@@ -90,8 +63,8 @@ export function ExportSheet({
           subtitle="Cutting contours, 1:1 in mm"
           icon={PencilRuler}
           disabled={pendingFormat !== null}
-          trailing={pendingFormat === 'dxf' && <ActivityIndicator color={colors.accent} />}
-          onPress={() => exportFile('dxf')}
+          trailing={pendingFormat === 'dxf' && <Spinner label="Creating DXF" />}
+          onPress={() => exportFile('dxf', shareProjectDxf(project))}
         />
       </ListSection>
     </Sheet>

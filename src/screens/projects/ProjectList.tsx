@@ -4,11 +4,11 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RESULT_LIST_PROPS, useScrollReset } from '../../components/resultList';
 import { spacing } from '../../components/theme';
 import type { Project } from '../../domain/project';
+import { useTodayMs } from '../common/useTodayMs';
 import { NoProjects } from './NoProjects';
 import { CARD_GAP, ProjectCard } from './ProjectCard';
 import { ProjectMenu, type ProjectMenuState } from './ProjectMenu';
 import { useMatchingProjects } from './useMatchingProjects';
-import { useToday } from './useToday';
 
 const SIDE_PADDING = spacing.screen - CARD_GAP / 2;
 const MIN_COLUMN_WIDTH = 320;
@@ -28,7 +28,7 @@ export function ProjectList({
   onOpen,
 }: ProjectListProps): ReactNode {
   const projects = useMatchingProjects(query);
-  const todayMs = useToday();
+  const todayMs = useTodayMs();
   const [menu, setMenu] = useState<ProjectMenuState | null>(null);
 
   const { width: windowWidth, fontScale } = useWindowDimensions();

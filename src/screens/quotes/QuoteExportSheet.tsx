@@ -1,14 +1,12 @@
-import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../components/Button';
 import { InlineMessage } from '../../components/InlineMessage';
 import { ListSection } from '../../components/ListSection';
 import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { formatRevisionName } from '../../domain/quote';
-import { getExportErrorMessage } from '../../store/documents';
-import { useAppDispatch } from '../../store/hooks';
 import { shareQuotePdf, type PlannedRevision, type QuoteVersion } from '../../store/quotes/issuing';
+import { ExportFooter } from '../common/ExportFooter';
+import { useFileExport } from '../common/useFileExport';
 import { describeQuoteDocument } from './quoteLabels';
 
 interface QuoteExportSheetProps {
@@ -22,22 +20,8 @@ export function QuoteExportSheet({
   plannedRevision: { content, revisionNumber, issuedRevision },
   onClose,
 }: QuoteExportSheetProps): ReactNode {
-  const dispatch = useAppDispatch();
   const [includePrices, setIncludePrices] = useState(true);
-  const [isExporting, setIsExporting] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-
-  async function exportPdf(): Promise<void> {
-    setIsExporting(true);
-    setErrorMessage(null);
-    try {
-      await dispatch(shareQuotePdf(version, { includePrices }));
-      onClose();
-    } catch (error) {
-      setErrorMessage(getExportErrorMessage(error));
-      setIsExporting(false);
-    }
-  }
+  const { pendingFormat, errorMessage, exportFile } = useFileExport(onClose);
 
   return (
     <Sheet
@@ -45,15 +29,11 @@ export function QuoteExportSheet({
       subtitle={formatRevisionName(content.number, revisionNumber)}
       onClose={onClose}
       footer={
-        <>
-          <InlineMessage tone="danger" message={errorMessage} />
-          <Button
-            label={isExporting ? 'Creating PDF…' : 'Share PDF'}
-            icon={Share}
-            loading={isExporting}
-            onPress={exportPdf}
-          />
-        </>
+        <ExportFooter
+          pendingFormat={pendingFormat}
+          errorMessage={errorMessage}
+          onSharePdf={() => exportFile('pdf', shareQuotePdf(version, { includePrices }))}
+        />
       }
     >
       <ListSection footer="Switch prices off for the workshop’s version.">

@@ -3,47 +3,17 @@ import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { ActionSheet } from '../../components/ActionSheet';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useToast } from '../../components/ToastProvider';
 import { formatQuoteNumber, type Quote } from '../../domain/quote';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { deleteQuote, duplicateQuote } from '../../store/quotes/drafts';
-import { selectRevisions } from '../../store/quotes/selectors';
-import { PendingSendsWarning } from '../send/PendingSendsWarning';
+import { useAppDispatch } from '../../store/hooks';
+import { duplicateQuote } from '../../store/quotes/drafts';
+import { DeleteQuoteDialog } from './DeleteQuoteDialog';
 
 interface QuoteMenuProps {
   /** Null while the menu is closed. */
   quote: Quote | null;
   onClose: () => void;
   onDeleted?: () => void;
-}
-
-function DeleteQuoteDialog({
-  quote,
-  onClose,
-  onDeleted,
-}: QuoteMenuProps & { quote: Quote }): ReactNode {
-  const dispatch = useAppDispatch();
-  const hasRevisions = useAppSelector(state => selectRevisions(state, quote.id).length > 0);
-  const consequence = hasRevisions
-    ? 'Its issued revisions and send history will be deleted too.'
-    : 'It has not been issued.';
-  return (
-    <ConfirmDialog
-      title={`Delete ${formatQuoteNumber(quote.number)}?`}
-      message={`This is the quote for ${quote.client.name}. ${consequence} Its projects stay. This cannot be undone.`}
-      confirmLabel="Delete"
-      destructive
-      onCancel={onClose}
-      onConfirm={() => {
-        onClose();
-        onDeleted?.();
-        void dispatch(deleteQuote(quote.id));
-      }}
-    >
-      <PendingSendsWarning source={{ kind: 'quote', id: quote.id }} />
-    </ConfirmDialog>
-  );
 }
 
 /** Stays mounted, because its confirmation outlives the action sheet. */

@@ -7,7 +7,7 @@ import { StackScreen } from '../../components/StackScreen';
 import { selectIsOnline } from '../../store/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectSend } from '../../store/outbox/selectors';
-import { useDiscardGuard } from '../shell/useDiscardGuard';
+import { useDiscardGuard } from '../common/useDiscardGuard';
 import { EarlierSends } from './EarlierSends';
 import { SendFields } from './SendFields';
 import { SendResult } from './SendResult';

@@ -4,18 +4,16 @@ import { ListSection } from '../../components/ListSection';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
-import { PAPERS } from '../../domain/documents';
-import { paperSizeSchema } from '../../domain/settings';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/selectors';
 import { settingsChanged } from '../../store/settings/slice';
+import { PAPER_OPTIONS } from '../common/paperOptions';
 
 const CONTROL_WIDTH = 196;
 const UNIT_OPTIONS = [
   { value: 'mm', label: 'mm' },
   { value: 'in', label: 'Inches' },
 ] as const;
-const PAPER_OPTIONS = paperSizeSchema.options.map(value => ({ value, label: PAPERS[value].label }));
 
 interface ChoiceRowProps<Value> {
   label: string;

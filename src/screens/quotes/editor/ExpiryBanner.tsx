@@ -9,11 +9,11 @@ import {
 } from '../../../domain/quote';
 import { useAppDispatch } from '../../../store/hooks';
 import { editQuote } from '../../../store/quotes/drafts';
-import { useToday } from '../../projects/useToday';
+import { useTodayMs } from '../../common/useTodayMs';
 
 export function ExpiryBanner({ quote: { id, expiryDate } }: { quote: Quote }): ReactNode {
   const dispatch = useAppDispatch();
-  const today = new Date(useToday());
+  const today = new Date(useTodayMs());
   const renewedExpiryDate = getCalendarDate(today, DEFAULT_VALIDITY_DAY_COUNT);
   return (
     countRemainingDays(expiryDate, today) < 0 && (

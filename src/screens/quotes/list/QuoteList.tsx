@@ -13,7 +13,7 @@ import type { Quote } from '../../../domain/quote';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsFullyLoaded } from '../../../store/launch/slice';
 import { selectSortedQuotes } from '../../../store/quotes/selectors';
-import { useToday } from '../../projects/useToday';
+import { useTodayMs } from '../../common/useTodayMs';
 import { QuoteMenu } from '../QuoteMenu';
 import { useMatchingQuotes } from '../useMatchingQuotes';
 import { QUOTE_CARD_GAP, QuoteCard } from './QuoteCard';
@@ -29,7 +29,7 @@ interface QuoteListProps {
 export function QuoteList({ query, onClearQuery, onCreate }: QuoteListProps): ReactNode {
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const todayMs = useToday();
+  const todayMs = useTodayMs();
   // A card's total and status need every project and revision.
   const isFullyLoaded = useAppSelector(selectIsFullyLoaded);
   const hasQuotes = useAppSelector(state => selectSortedQuotes(state).length > 0);

@@ -4,7 +4,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { StackScreen } from '../../../components/StackScreen';
 import { Text } from '../../../components/Text';
-import { useDiscardGuard } from '../../shell/useDiscardGuard';
+import { useDiscardGuard } from '../../common/useDiscardGuard';
 
 interface FormScreenProps<Values extends FieldValues, Output> {
   title: string;

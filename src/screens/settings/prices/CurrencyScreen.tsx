@@ -24,7 +24,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { changeCurrency } from '../../../store/settings/currency';
 import { selectPricing } from '../../../store/settings/selectors';
 import { pricingChanged } from '../../../store/settings/slice';
-import { useDiscardGuard } from '../../shell/useDiscardGuard';
+import { useDiscardGuard } from '../../common/useDiscardGuard';
 import { PRICE_LIMIT_MESSAGE } from '../messages';
 import { ConversionPreview } from './ConversionPreview';
 import { CurrencyFields } from './CurrencyFields';

@@ -11,6 +11,6 @@ function getStartOfDayMs(): number {
 }
 
 /** The start of the current day in ms. It renders again when the app is reopened on a later day. */
-export function useToday(): number {
+export function useTodayMs(): number {
   return useSyncExternalStore(subscribeToAppState, getStartOfDayMs);
 }
