@@ -15,22 +15,22 @@ import { ZoomablePicture } from './ZoomablePicture';
 interface FullScreenDrawingProps {
   drawing: Drawing;
   /** The page as it prints, or null while the project cannot be exported. */
-  sheet: SvgPicture | null;
+  printedPage: SvgPicture | null;
   onClose: () => void;
 }
 
 export function FullScreenDrawing({
   drawing,
-  sheet,
+  printedPage,
   onClose,
 }: FullScreenDrawingProps): ReactElement {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const [size, setSize] = useState({ width: windowSize.width, height: windowSize.height });
-  const [mode, setMode] = useState<'views' | 'sheet'>('views');
+  const [mode, setMode] = useState<'views' | 'printedPage'>('views');
   const views = useDrawingPicture(drawing, size.width);
-  const shownSheet = mode === 'sheet' ? sheet : null;
+  const shownPage = mode === 'printedPage' ? printedPage : null;
   return (
     <Overlay onRequestClose={onClose}>
       <View
@@ -49,7 +49,7 @@ export function FullScreenDrawing({
               label="Show"
               options={[
                 { value: 'views', label: 'Views' },
-                { value: 'sheet', label: 'PDF page', disabled: !sheet },
+                { value: 'printedPage', label: 'PDF page', disabled: !printedPage },
               ]}
               value={mode}
               onChange={setMode}
@@ -58,13 +58,13 @@ export function FullScreenDrawing({
           <IconButton icon={X} label="Close" variant="muted" onPress={onClose} />
         </View>
         <View
-          style={[styles.viewport, shownSheet && styles.sheetViewport]}
+          style={[styles.viewport, shownPage && styles.pageViewport]}
           onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
         >
           <ZoomablePicture
             key={mode}
-            picture={shownSheet ?? views}
-            label={shownSheet ? 'The drawing as it prints' : VIEWS_LABEL}
+            picture={shownPage ?? views}
+            label={shownPage ? 'The drawing as it prints' : VIEWS_LABEL}
             width={size.width}
             height={size.height}
           />
@@ -86,5 +86,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   modes: { flex: 1, maxWidth: 320 },
   viewport: { flex: 1, overflow: 'hidden' },
-  sheetViewport: { backgroundColor: colors.surfaceMuted },
+  pageViewport: { backgroundColor: colors.surfaceMuted },
 }));

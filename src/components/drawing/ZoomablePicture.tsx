@@ -42,12 +42,13 @@ export function ZoomablePicture({
   const frame = { picture: picture.viewBox, viewport: { width, height } };
   const isZoomed = zoom.scale > SCALE_RANGE.min;
   const hasControls = isZoomed || !isInScrollView;
-  const scaleBy = (factor: number, focus = { x: width / 2, y: height / 2 }): void =>
+  const scalePicture = (factor: number, focus = { x: width / 2, y: height / 2 }): void =>
     setZoom(current => applyScale(current, frame, factor, focus));
 
   const pinch = usePinchGesture({
     runOnJS: true,
-    onUpdate: ({ scaleChange, focalX, focalY }) => scaleBy(scaleChange, { x: focalX, y: focalY }),
+    onUpdate: ({ scaleChange, focalX, focalY }) =>
+      scalePicture(scaleChange, { x: focalX, y: focalY }),
   });
   const pan = usePanGesture({
     runOnJS: true,
@@ -60,7 +61,8 @@ export function ZoomablePicture({
     runOnJS: true,
     numberOfTaps: 2,
     maxDistance: spacing.screen,
-    onActivate: ({ x, y }) => scaleBy(isZoomed ? 0 : DOUBLE_TAP_SCALE, { x, y }),
+    // A factor of 0 is clamped to the smallest scale.
+    onActivate: ({ x, y }) => scalePicture(isZoomed ? 0 : DOUBLE_TAP_SCALE, { x, y }),
   });
   const gesture = useSimultaneousGestures(pinch, pan, doubleTap);
 
@@ -83,14 +85,14 @@ export function ZoomablePicture({
             label="Zoom out"
             variant="floating"
             disabled={!isZoomed}
-            onPress={() => scaleBy(1 / BUTTON_SCALE_FACTOR)}
+            onPress={() => scalePicture(1 / BUTTON_SCALE_FACTOR)}
           />
           <IconButton
             icon={ZoomIn}
             label="Zoom in"
             variant="floating"
             disabled={zoom.scale >= SCALE_RANGE.max}
-            onPress={() => scaleBy(BUTTON_SCALE_FACTOR)}
+            onPress={() => scalePicture(BUTTON_SCALE_FACTOR)}
           />
         </View>
       )}

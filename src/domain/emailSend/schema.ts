@@ -44,3 +44,8 @@ export type EmailSend = z.infer<typeof emailSendSchema>;
 export type DeliveryStatus = z.infer<typeof deliveryStatusSchema>;
 export type SendSource = EmailSend['source'];
 export type RecipientRole = EmailSend['role'];
+
+/** A manufacturer receives no prices unless the user includes them. */
+export function isEstimateIncludedByDefault(role: RecipientRole): boolean {
+  return role !== 'manufacturer';
+}

@@ -1,3 +1,4 @@
+import type { DisplayUnit } from '../length';
 import type { Range } from '../range';
 
 export const LENGTH_RANGE_MM: Range = { min: 400, max: 3000 };
@@ -13,4 +14,10 @@ export const WALL_GAP_MM = 3;
 export const OPENING_RANGE_MM: Range = {
   min: LENGTH_RANGE_MM.min + 2 * WALL_GAP_MM,
   max: LENGTH_RANGE_MM.max + 2 * WALL_GAP_MM,
+};
+
+export const COMMON_LENGTHS_MM: Record<DisplayUnit, number[]> = {
+  mm: [600, 900, 1200, 1500, 1800],
+  // 24, 30, 36, 48, 60 and 72 inches.
+  in: [610, 762, 914, 1219, 1524, 1829],
 };

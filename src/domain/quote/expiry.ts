@@ -15,3 +15,8 @@ export function getCalendarDate(now: Date, dayCount = 0): string {
 export function countRemainingDays(expiryDate: string, now: Date): number {
   return (Date.parse(expiryDate) - Date.parse(getCalendarDate(now))) / MS_PER_DAY;
 }
+
+/** A quote is still valid on its `expiryDate`. */
+export function isQuoteExpired(expiryDate: string, now: Date): boolean {
+  return countRemainingDays(expiryDate, now) < 0;
+}

@@ -10,6 +10,7 @@ import {
   CODE_SINK_SPACING_MM,
   DEPTH_RANGE_MM,
   getBlockingMessage,
+  LENGTH_RANGE_MM,
   SINK_MARGIN_MM,
   WALL_GAP_MM,
   type Project,
@@ -144,4 +145,19 @@ export function findFitFix(
   return (
     listCandidateFixes(kind, project, sinkGroup, context.displayUnit).find(isEffective) ?? null
   );
+}
+
+/** The edits that grow the top to `minimumSize`, or null when that exceeds the largest top. */
+export function planTopEnlargement(
+  project: Project,
+  minimumSize: Pick<Project, 'lengthMm' | 'depthMm'>,
+): ProjectEdit[] | null {
+  const { lengthMm, depthMm } = minimumSize;
+  if (lengthMm > LENGTH_RANGE_MM.max || depthMm > DEPTH_RANGE_MM.max) {
+    return null;
+  }
+  return [
+    { type: 'setLength', valueMm: Math.max(project.lengthMm, lengthMm) },
+    { type: 'setDepth', valueMm: Math.max(project.depthMm, depthMm) },
+  ];
 }

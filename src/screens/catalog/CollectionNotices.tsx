@@ -41,6 +41,7 @@ function UpdatedBanner({
   const version = useAppSelector(state => selectInstalledCollection(state).version);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = `Updated to version ${version}`;
+  const hasChanges = changes.length > 0;
   const action = { label: 'Details', onPress: () => setIsSheetOpen(true) };
   useAnnouncement(title);
   return (
@@ -49,7 +50,8 @@ function UpdatedBanner({
         icon={CircleCheck}
         title={title}
         message={summarizeChanges(changes)}
-        {...(changes.length > 0 ? { action } : { onDismiss })}
+        action={hasChanges ? action : undefined}
+        onDismiss={hasChanges ? undefined : onDismiss}
       />
       {isSheetOpen && (
         <CollectionChangesSheet version={version} changes={changes} onClose={onDismiss} />

@@ -32,7 +32,7 @@ export function ShadeDetailSheet({ shade, onClose }: ShadeDetailSheetProps): Rea
   const { height: windowHeight } = useWindowDimensions();
   const { unitPrice, isOverridden } = getShadePrice(shade, pricing);
   const isFavorite = favoriteShadeIds.includes(shade.id);
-  const showsOwnPrice = isOverridden && !isClientView;
+  const isOverrideShown = isOverridden && !isClientView;
 
   return (
     <Sheet
@@ -51,7 +51,7 @@ export function ShadeDetailSheet({ shade, onClose }: ShadeDetailSheetProps): Rea
       <ShadeSwatch
         shade={shade}
         radius={radii.card}
-        style={windowHeight < MIN_SQUARE_SWATCH_WINDOW_HEIGHT && styles.lowSwatch}
+        style={windowHeight < MIN_SQUARE_SWATCH_WINDOW_HEIGHT && styles.landscapeSwatch}
       />
       <View style={styles.priceRow}>
         <View accessible style={styles.price}>
@@ -59,8 +59,8 @@ export function ShadeDetailSheet({ shade, onClose }: ShadeDetailSheetProps): Rea
           <Text tone="secondary">per m²</Text>
         </View>
         <View>
-          {showsOwnPrice && <Badge label="Your price" tone="info" />}
-          {isSample && !showsOwnPrice && <Badge label="Sample price" tone="warning" />}
+          {isOverrideShown && <Badge label="Your price" tone="info" />}
+          {isSample && !isOverrideShown && <Badge label="Sample price" tone="warning" />}
         </View>
       </View>
     </Sheet>
@@ -68,7 +68,7 @@ export function ShadeDetailSheet({ shade, onClose }: ShadeDetailSheetProps): Rea
 }
 
 const styles = StyleSheet.create({
-  lowSwatch: { aspectRatio: 5 / 4 },
+  landscapeSwatch: { aspectRatio: 5 / 4 },
   priceRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,18 +6,18 @@ import {
 } from '../../domain/collection';
 import type { UpdateFailureReason } from '../../store/collection/slice';
 
-const ASK_THE_MAKER = 'Ask the maker to correct it.';
+const INVALID_COLLECTION_ADVICE = 'Ask the maker to correct it.';
 
 export const FAILURE_MESSAGES: Record<UpdateFailureReason, string> = {
   serverUnavailable: 'Check your connection and try again.',
   missingFile: 'Part of the update is missing on the server. Try again later.',
   invalidData: 'The update arrived damaged. Try again later.',
   storage: 'The update could not be saved. Free up some storage and try again.',
-  differentCurrency: `The update is priced in another currency. ${ASK_THE_MAKER}`,
-  duplicateIds: `The update lists the same product twice. ${ASK_THE_MAKER}`,
-  nothingActive: `The update has no shade or no edge on sale. ${ASK_THE_MAKER}`,
-  tooManyRecords: `The update has more than ${MAX_RECORD_COUNT} products of one kind. ${ASK_THE_MAKER}`,
-  imageTooLarge: `The update has a picture larger than ${MAX_IMAGE_SIZE_MB} MB. ${ASK_THE_MAKER}`,
+  differentCurrency: `The update is priced in another currency. ${INVALID_COLLECTION_ADVICE}`,
+  duplicateIds: `The update lists the same product twice. ${INVALID_COLLECTION_ADVICE}`,
+  nothingActive: `The update has no shade or no edge on sale. ${INVALID_COLLECTION_ADVICE}`,
+  tooManyRecords: `The update has more than ${MAX_RECORD_COUNT} products of one kind. ${INVALID_COLLECTION_ADVICE}`,
+  imageTooLarge: `The update has a picture larger than ${MAX_IMAGE_SIZE_MB} MB. ${INVALID_COLLECTION_ADVICE}`,
 };
 
 const CHANGE_TITLES: [ChangeType, string][] = [

@@ -25,12 +25,15 @@ export function getCardLayout(
   cardCount: number,
   fontScale: number,
 ): CardLayout {
-  const divide = (length: number, count: number): number =>
+  const calculateCardSize = (length: number, count: number): number =>
     Math.floor((length - CARD_GAP * (count - 1)) / count);
   const columnCount =
-    [cardCount, 2].find(count => divide(area.width, count) >= MIN_CARD_WIDTH * fontScale) ?? 1;
-  const width = divide(area.width, columnCount);
-  const freeHeight = divide(area.height, Math.ceil(cardCount / columnCount)) - CARD_BODY_HEIGHT;
+    [cardCount, 2].find(
+      count => calculateCardSize(area.width, count) >= MIN_CARD_WIDTH * fontScale,
+    ) ?? 1;
+  const width = calculateCardSize(area.width, columnCount);
+  const freeHeight =
+    calculateCardSize(area.height, Math.ceil(cardCount / columnCount)) - CARD_BODY_HEIGHT;
   const mediaHeight = width * clampToRange(freeHeight / width, MEDIA_HEIGHT_RATIO);
   const sceneHeight = Math.round(mediaHeight * SCENE_HEIGHT_FRACTION);
   return { width, sceneHeight, stoneHeight: Math.round(mediaHeight) - sceneHeight };

@@ -17,7 +17,7 @@ interface DrawingViewerProps {
 export function DrawingViewer({ project, drawing, onClose }: DrawingViewerProps): ReactElement {
   const collection = useAppSelector(selectCollection);
   const { displayUnit, paperSize } = useAppSelector(selectSettings);
-  const sheet = useMemo(() => {
+  const printedPage = useMemo(() => {
     if (getBlockingMessage(project, collection) !== null) {
       return null;
     }
@@ -33,5 +33,5 @@ export function DrawingViewer({ project, drawing, onClose }: DrawingViewerProps)
     });
     return buildPagePicture(page, paperSize);
   }, [project, collection, displayUnit, paperSize]);
-  return <FullScreenDrawing drawing={drawing} sheet={sheet} onClose={onClose} />;
+  return <FullScreenDrawing drawing={drawing} printedPage={printedPage} onClose={onClose} />;
 }

@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
 import { findRecord, type CollectionRecords } from '../../domain/collection';
 import type { DisplayUnit } from '../../domain/length';
-import { formatTopSize, type Project } from '../../domain/project';
+import { describeShade, formatTopSize, type Project } from '../../domain/project';
 
 interface EstimateHeadingProps {
   project: Project;
@@ -28,7 +28,7 @@ export function EstimateHeading({
         </Text>
         {shade && (
           <Text variant="caption" tone="secondary">
-            {shade.articleCode} {shade.name}
+            {describeShade(shade)}
           </Text>
         )}
         <Text variant="caption" tone="secondary">

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { ListSection } from '../../components/ListSection';
 import { SwitchRow } from '../../components/SwitchRow';
-import { MAX_NAME_LENGTH, type Project } from '../../domain/project';
+import { suggestCopyName, type Project } from '../../domain/project';
 import { useAppDispatch } from '../../store/hooks';
 import { duplicateProject } from '../../store/projects/thunks';
 import { ProjectNameSheet } from './ProjectNameSheet';
@@ -11,11 +11,6 @@ interface DuplicateProjectSheetProps {
   project: Project;
   onDuplicated: () => void;
   onClose: () => void;
-}
-
-function suggestCopyName(name: string): string {
-  const copyName = `${name} copy`;
-  return copyName.length <= MAX_NAME_LENGTH ? copyName : name;
 }
 
 export function DuplicateProjectSheet({

@@ -25,9 +25,9 @@ const SEGMENT_OPTIONS: { value: Segment; label: string }[] = [
 export function ProjectsScreen(_props: StaticScreenProps<undefined>): ReactNode {
   const navigation = useNavigation();
   const [segment, setSegment] = useState<Segment>('projects');
-  const isQuotes = segment === 'quotes';
-  const hasRecords = useAppSelector(
-    state => (isQuotes ? selectSortedQuotes : selectSortedProjects)(state).length > 0,
+  const isQuoteList = segment === 'quotes';
+  const hasRecords = useAppSelector(state =>
+    isQuoteList ? selectSortedQuotes(state).length > 0 : selectSortedProjects(state).length > 0,
   );
   const [query, setQuery] = useState('');
   const [isCreating, setIsCreating] = useState(false);
@@ -38,7 +38,7 @@ export function ProjectsScreen(_props: StaticScreenProps<undefined>): ReactNode 
 
   return (
     <TabScreen
-      title={isQuotes ? 'Quotes' : 'Projects'}
+      title={isQuoteList ? 'Quotes' : 'Projects'}
       wide
       scrollable={false}
       action={<Button label="New" icon={Plus} size="compact" onPress={startCreating} />}
@@ -56,7 +56,7 @@ export function ProjectsScreen(_props: StaticScreenProps<undefined>): ReactNode 
           {hasRecords && (
             <SearchField
               label={`Search ${segment}`}
-              placeholder={isQuotes ? 'Client, job or number' : 'Project or shade'}
+              placeholder={isQuoteList ? 'Client, job or number' : 'Project or shade'}
               value={query}
               onChangeText={setQuery}
             />
@@ -65,7 +65,7 @@ export function ProjectsScreen(_props: StaticScreenProps<undefined>): ReactNode 
         </>
       }
     >
-      {isQuotes ? (
+      {isQuoteList ? (
         <QuoteList query={query} onClearQuery={() => setQuery('')} onCreate={startCreating} />
       ) : (
         <ProjectList
@@ -75,7 +75,7 @@ export function ProjectsScreen(_props: StaticScreenProps<undefined>): ReactNode 
           onOpen={openProject}
         />
       )}
-      {isCreating && isQuotes && (
+      {isCreating && isQuoteList && (
         <NewQuoteSheet
           onClose={() => {
             setIsCreating(false);
@@ -83,7 +83,7 @@ export function ProjectsScreen(_props: StaticScreenProps<undefined>): ReactNode 
           }}
         />
       )}
-      {isCreating && !isQuotes && (
+      {isCreating && !isQuoteList && (
         <NewProjectSheet
           onClose={() => setIsCreating(false)}
           onCreated={projectId => {

@@ -2,10 +2,14 @@ import type { Severity } from '../../components/severity';
 import { findRecord, type Shade } from '../../domain/collection';
 import { formatCount } from '../../domain/count';
 import type { EditContext } from '../../domain/edits';
-import { formatSize } from '../../domain/length';
 import { formatMoney } from '../../domain/money';
 import { calculateTotal, type PricingSettings } from '../../domain/pricing';
-import { getBlockingMessage, getDiscontinuedMessages, type Project } from '../../domain/project';
+import {
+  formatPlanSize,
+  getBlockingMessage,
+  getDiscontinuedMessages,
+  type Project,
+} from '../../domain/project';
 import { listFitWarnings } from '../../domain/warnings';
 
 interface CardBadge {
@@ -38,8 +42,7 @@ export function getCardContent(
 ): CardContent {
   const { collection, displayUnit } = context;
   const shade = findRecord(collection.shades, project.shadeId);
-  // Non-breaking spaces keep the size on one line.
-  const size = formatSize([project.lengthMm, project.depthMm], displayUnit).replace(/ /g, '\u00a0');
+  const size = formatPlanSize(project, displayUnit);
   return {
     shade,
     details: `${shade?.name ?? 'Unknown shade'} · ${size}`,

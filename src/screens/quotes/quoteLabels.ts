@@ -1,7 +1,7 @@
 import { findRecord, type CollectionRecords } from '../../domain/collection';
 import { formatCount } from '../../domain/count';
-import { formatSize, type DisplayUnit } from '../../domain/length';
-import type { Project } from '../../domain/project';
+import type { DisplayUnit } from '../../domain/length';
+import { formatPlanSize, type Project } from '../../domain/project';
 
 /** `Calacatta Mist · 1219 × 559 mm` */
 export function describeTop(
@@ -9,8 +9,7 @@ export function describeTop(
   collection: CollectionRecords,
   displayUnit: DisplayUnit,
 ): string {
-  // Non-breaking spaces keep the size on one line.
-  const size = formatSize([project.lengthMm, project.depthMm], displayUnit).replace(/ /g, '\u00a0');
+  const size = formatPlanSize(project, displayUnit);
   return [findRecord(collection.shades, project.shadeId)?.name, size].filter(Boolean).join(' · ');
 }
 

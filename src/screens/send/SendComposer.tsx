@@ -66,7 +66,7 @@ export function SendComposer({ subject }: { subject: SendSubject }): ReactNode {
             icon={Send}
             loading={form.isSubmitting}
             disabled={subject.blockingMessage !== null}
-            onPress={form.submit}
+            onPress={form.submitForm}
           />
         </>
       }

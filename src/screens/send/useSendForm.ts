@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import {
   emailAddressSchema,
+  isEstimateIncludedByDefault,
   noteSchema,
   optionalEmailAddressSchema,
   type RecipientRole,
@@ -35,7 +36,7 @@ export interface SendForm {
   clearRecipient(): void;
   setRole(role: RecipientRole): void;
   setIncludeEstimate(includeEstimate: boolean): void;
-  submit(): void;
+  submitForm(): void;
 }
 
 export function useSendForm(subject: SendSubject, onEnqueued: (sendId: string) => void): SendForm {
@@ -47,13 +48,13 @@ export function useSendForm(subject: SendSubject, onEnqueued: (sendId: string) =
   const [role, setRole] = useState<RecipientRole>('customer');
   // Null follows the role's default.
   const [estimateChoice, setEstimateChoice] = useState<boolean | null>(null);
-  const includeEstimate = estimateChoice ?? role !== 'manufacturer';
+  const includeEstimate = estimateChoice ?? isEstimateIncludedByDefault(role);
   // A second tap can arrive before the render that disables the button.
   const isEnqueuing = useRef(false);
 
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  async function enqueue({ senderEmail, ...fields }: SendFormValues): Promise<void> {
+  async function enqueueEmail({ senderEmail, ...fields }: SendFormValues): Promise<void> {
     Keyboard.dismiss();
     if (senderEmail !== '') {
       dispatch(settingsChanged({ senderEmail }));
@@ -74,11 +75,11 @@ export function useSendForm(subject: SendSubject, onEnqueued: (sendId: string) =
     }
   }
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     if (!isEnqueuing.current) {
       isEnqueuing.current = true;
       setErrorMessage(null);
-      await handleSubmit(enqueue)();
+      await handleSubmit(enqueueEmail)();
       isEnqueuing.current = false;
     }
   }
@@ -99,6 +100,6 @@ export function useSendForm(subject: SendSubject, onEnqueued: (sendId: string) =
       setEstimateChoice(choice => (choice === false || nextRole === role ? choice : null));
     },
     setIncludeEstimate: setEstimateChoice,
-    submit,
+    submitForm,
   };
 }

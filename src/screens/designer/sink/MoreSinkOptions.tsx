@@ -8,14 +8,17 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Text } from '../../../components/Text';
 import { sizes, spacing } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
-import { isSinkPlacementValid } from '../../../domain/project';
+import { isSinkPlacementValid, SINK_COUNT_RANGE } from '../../../domain/project';
 import { GroupLabel } from '../ControlGroup';
 import { useEditDesign } from '../useDesign';
 import { FaucetHoleControl } from './FaucetHoleControl';
 import { SinkPositionFields } from './SinkPositionFields';
 import type { ChosenSinkProps } from './types';
 
-const COUNT_OPTIONS = [1, 2, 3, 4].map(value => ({ value, label: String(value) }));
+const COUNT_OPTIONS = Array.from({ length: SINK_COUNT_RANGE.max }, (_, index) => ({
+  value: index + 1,
+  label: String(index + 1),
+}));
 
 export function MoreSinkOptions({ project, model }: ChosenSinkProps): ReactNode {
   const editDesign = useEditDesign(project.id);

@@ -20,15 +20,15 @@ interface SinkCardProps {
 export function SinkCard({ project, model, mounts, onPress, style }: SinkCardProps): ReactNode {
   const pricing = useAppSelector(selectPricing);
   const formatUnitPrice = useAppSelector(selectUnitPriceFormatter);
-  const fits = mounts.some(mount => canSinkFit(project, model, mount));
+  const canFit = mounts.some(mount => canSinkFit(project, model, mount));
   return (
     <OptionCard
       layout="row"
       title={model.name}
-      subtitle={fits ? formatUnitPrice(getSinkPrice(model, pricing)) : undefined}
+      subtitle={canFit ? formatUnitPrice(getSinkPrice(model, pricing)) : undefined}
       media={<SinkThumbnail model={model} />}
       selected={model.id === project.sinkId}
-      disabledReason={fits ? undefined : SINK_DOES_NOT_FIT_MESSAGE}
+      disabledReason={canFit ? undefined : SINK_DOES_NOT_FIT_MESSAGE}
       onPress={onPress}
       style={style}
     />

@@ -6,7 +6,7 @@ interface AddRowProps {
   title: string;
   hint?: string;
   /** Disables the row and says why. */
-  limitMessage: string | false;
+  limitMessage: string | null;
   onPress: () => void;
 }
 
@@ -16,9 +16,9 @@ export function AddRow({ title, hint, limitMessage, onPress }: AddRowProps): Rea
       icon={Plus}
       title={title}
       titleTone="accent"
-      subtitle={limitMessage || hint}
+      subtitle={limitMessage ?? hint}
       showChevron={false}
-      disabled={limitMessage !== false}
+      disabled={limitMessage !== null}
       onPress={onPress}
     />
   );

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { Banner } from '../../../components/Banner';
 import { formatDate } from '../../../domain/dates';
 import {
-  countRemainingDays,
   DEFAULT_VALIDITY_DAY_COUNT,
   getCalendarDate,
+  isQuoteExpired,
   type Quote,
 } from '../../../domain/quote';
 import { useAppDispatch } from '../../../store/hooks';
@@ -16,7 +16,7 @@ export function ExpiryBanner({ quote: { id, expiryDate } }: { quote: Quote }): R
   const today = new Date(useTodayMs());
   const renewedExpiryDate = getCalendarDate(today, DEFAULT_VALIDITY_DAY_COUNT);
   return (
-    countRemainingDays(expiryDate, today) < 0 && (
+    isQuoteExpired(expiryDate, today) && (
       <Banner
         tone="warning"
         title={`Expired on ${formatDate(expiryDate)}`}

@@ -39,8 +39,9 @@ export function LinesSection({ quoteId, lines, currency }: LinesSectionProps): R
           title="Add tops"
           hint={lines.length === 0 ? 'Choose from your projects, then set quantities' : undefined}
           limitMessage={
-            lines.length >= MAX_QUOTE_LINE_COUNT &&
-            `A quote holds up to ${MAX_QUOTE_LINE_COUNT} lines.`
+            lines.length >= MAX_QUOTE_LINE_COUNT
+              ? `A quote holds up to ${MAX_QUOTE_LINE_COUNT} lines.`
+              : null
           }
           onPress={() => setIsPicking(true)}
         />

@@ -30,8 +30,9 @@ export function ServicesSection({
           title="Add a service"
           hint={serviceLines.length === 0 ? 'Delivery, measuring or installation' : undefined}
           limitMessage={
-            serviceLines.length >= MAX_SERVICE_LINE_COUNT &&
-            `A quote holds up to ${MAX_SERVICE_LINE_COUNT} services.`
+            serviceLines.length >= MAX_SERVICE_LINE_COUNT
+              ? `A quote holds up to ${MAX_SERVICE_LINE_COUNT} services.`
+              : null
           }
           onPress={() => setSheet({ line: null })}
         />

@@ -1,7 +1,7 @@
 import type { Severity } from '../../../components/severity';
 import {
-  countRemainingDays,
   isPriceChanged,
+  isQuoteExpired,
   type PricedQuote,
   type QuoteRevision,
 } from '../../../domain/quote';
@@ -15,7 +15,7 @@ export function getStatusBadge(
   if (pricedQuote.lines.some(line => line.blockingMessage !== null)) {
     return { label: 'Needs fixing', tone: 'danger' };
   }
-  if (countRemainingDays(pricedQuote.quote.expiryDate, now) < 0) {
+  if (isQuoteExpired(pricedQuote.quote.expiryDate, now)) {
     return { label: 'Expired', tone: 'warning' };
   }
   if (!latestRevision) {

@@ -27,7 +27,7 @@ function IssuedDrawing({ revision, line, onClose }: IssuedDrawingProps): ReactNo
     const page = buildLineDrawingPage(revision, line, { lineNumber, pageNumber: 1, pageCount: 1 });
     return {
       drawing: buildDrawing(line.project, collection, displayUnit),
-      sheet: buildPagePicture(page, paperSize),
+      printedPage: buildPagePicture(page, paperSize),
     };
   }, [revision, line]);
   return <FullScreenDrawing {...pictures} onClose={onClose} />;

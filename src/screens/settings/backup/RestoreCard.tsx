@@ -31,12 +31,10 @@ export function RestoreCard(): ReactNode {
     const result = await dispatch(previewRestore());
     if (!result) {
       setStep({ name: 'idle' });
+    } else if ('problem' in result) {
+      setStep({ name: 'refused', problem: result.problem });
     } else {
-      setStep(
-        'problem' in result
-          ? { name: 'refused', ...result }
-          : { name: 'previewing', preview: result },
-      );
+      setStep({ name: 'previewing', preview: result });
     }
   }
 
