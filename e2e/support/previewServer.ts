@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { REPOSITORY_ROOT } from '../../dev/runner/server';
 import { waitForOutput } from './processes';
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   stop(): void;
 }

@@ -14,7 +14,7 @@ import { placeNote } from './shapes';
 import { getLabelStyle, type ViewOptions } from './style';
 
 /** A note inside the view where it fits, and otherwise a caption beneath the view. */
-export interface Note {
+interface Note {
   pictures: SvgPicture[] | null;
   caption: string;
 }
