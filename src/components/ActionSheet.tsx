@@ -4,7 +4,7 @@ import { ListRow } from './ListRow';
 import { ListSection } from './ListSection';
 import { Sheet } from './Sheet';
 
-export interface SheetAction {
+interface SheetAction {
   label: string;
   description?: string;
   icon?: IconComponent;

@@ -6,7 +6,7 @@ interface DiscardDialogProps {
   onKeepEditing: () => void;
 }
 
-/** The question before typed text is lost. */
+/** Asks for confirmation before typed text is discarded. */
 export function DiscardDialog({ onDiscard, onKeepEditing }: DiscardDialogProps): ReactElement {
   return (
     <ConfirmDialog

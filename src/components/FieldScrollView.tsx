@@ -18,7 +18,7 @@ export function FieldScrollView({
 }: FieldScrollViewProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  // Outlasts the focus until the next scroll, because leaving a field can add a message to it.
+  // Kept after a blur until the next scroll, because leaving a field can add a message to it.
   const activeField = useRef<{ fieldRef: FieldRef; isFocused: boolean }>(null);
   const viewport = useRef({ top: 0, height: 0 });
 

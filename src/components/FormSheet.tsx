@@ -17,7 +17,7 @@ interface FormSheetProps<Values extends FieldValues, Output> {
   onClose: () => void;
 }
 
-/** Nothing changes until the form is valid and saved, and typed text is not lost without a question. */
+/** Submits only a valid form, and asks before typed text is discarded. */
 export function FormSheet<Values extends FieldValues, Output>({
   form,
   submitLabel = 'Save',

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 
 /** Turns a record's image URL or an asset reference into a URI that the device can load. */
-export type ResolveImageUri = (imageReference: string) => string;
+type ResolveImageUri = (imageReference: string) => string;
 
 const ImageUriContext = createContext<ResolveImageUri>(imageReference => imageReference);
 

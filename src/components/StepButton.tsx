@@ -9,7 +9,7 @@ const HOLD_DELAY_MS = 350;
 const REPEAT_INTERVAL_MS = 80;
 const FAST_REPEAT_INDEX = 12;
 const FAST_STEP_COUNT = 5;
-/** In a narrow field the button gives up this much width on each side, and keeps its target. */
+/** In a narrow field the button shrinks by this width on each side, and keeps its touch target. */
 const HIT_SLOP = 6;
 
 /** `repeatIndex` is 0 for a tap and for the first step of a hold. */

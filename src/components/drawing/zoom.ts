@@ -2,13 +2,13 @@ import { clampToRange } from '../../domain/range';
 import type { ViewBox } from '../../domain/svg';
 
 /** A scale of 1 fits the picture's width. `x` and `y` are the picture's point at the top left. */
-export interface Zoom {
+interface Zoom {
   scale: number;
   x: number;
   y: number;
 }
 
-export interface ZoomFrame {
+interface ZoomFrame {
   picture: ViewBox;
   /** The size of the view, in the pixels of gesture events. */
   viewport: { width: number; height: number };

@@ -19,7 +19,7 @@ interface DimensionLineProps {
   labelShift?: number;
 }
 
-const Rule = memo(function DimensionRule() {
+const LineWithDots = memo(function DimensionLineWithDots() {
   const styles = useStyles();
   return (
     <>
@@ -44,7 +44,7 @@ export function DimensionLine({
   };
   return (
     <View style={[styles.dimension, frame]}>
-      <Rule />
+      <LineWithDots />
       <View style={[styles.labelArea, { left: labelShift }]}>
         <Text
           variant="captionStrong"

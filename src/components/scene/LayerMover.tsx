@@ -32,7 +32,7 @@ function UprightMover({
 }
 
 /**
- * A shape on the top slants as it moves off centre. Android drops a view's skew, so the shear is
+ * A shape on the top shears as it moves off centre. Android drops a view's skew, so the shear is
  * applied as its singular value decomposition: a rotation, a stretch and, in a second view, a rotation.
  */
 function FlatMover({
@@ -44,8 +44,11 @@ function FlatMover({
 }: MoverProps): ReactElement {
   const motion = useDerivedValue(() => {
     const shownXMm = dragPositions.get()[layerKey] ?? xMm;
-    const slant = shownXMm * shear;
-    return { translateX: shownXMm * scale, stretch: (slant + Math.sqrt(slant * slant + 4)) / 2 };
+    const shearFactor = shownXMm * shear;
+    return {
+      translateX: shownXMm * scale,
+      stretch: (shearFactor + Math.sqrt(shearFactor * shearFactor + 4)) / 2,
+    };
   });
   const outerStyle = useAnimatedStyle(() => {
     const { translateX, stretch } = motion.get();

@@ -14,7 +14,7 @@ import {
 } from '../../domain/scene';
 import { DimensionLine } from './DimensionLine';
 
-/** The least distance from a label's centre to a side of the scene. */
+/** The minimum distance from a label's centre to a side of the scene. */
 const LABEL_MARGIN = 44;
 const LABEL_HEIGHT = 24;
 

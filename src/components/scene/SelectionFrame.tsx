@@ -17,7 +17,7 @@ import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import type { DragPositions } from './LayerMover';
 
 const OUTLINE_GAP = 5;
-/** The screen's own button stands in the bottom right corner. */
+/** The screen's own button is in the bottom right corner. */
 const CORNER_BUTTON_SPACE = 64;
 
 interface SelectionFrameProps {

@@ -1,6 +1,6 @@
 import { useId } from 'react';
 
-/** Returns a start for SVG ids that no other mounted component has, and that is valid in `url()`. */
+/** Returns a prefix for SVG ids that no other mounted component has, and that is valid in `url()`. */
 export function useDefinitionPrefix(): string {
   return `scene${useId().replace(/\W/g, '')}`;
 }

@@ -45,7 +45,7 @@ interface SceneGestures {
   sinkDragProject: Project | null;
 }
 
-interface Grip {
+interface DragState {
   itemId: string | null;
   track: DragTrack;
   startX: number;
@@ -66,7 +66,7 @@ function findTouchedLayer(
   );
 }
 
-function createGrip(scene: SceneSnapshot, x: number, y: number): Grip | null {
+function createDragState(scene: SceneSnapshot, x: number, y: number): DragState | null {
   const layer = findTouchedLayer(scene, x, y);
   const track = layer && getDragTrack(scene.project, scene.collection, layer.target.itemId);
   if (!layer || !track) {
@@ -83,7 +83,7 @@ export function useSceneGestures(
   handlers: SceneGestureHandlers,
 ): SceneGestures {
   const haptics = useHaptics();
-  const grip = useRef<Grip | null>(null);
+  const dragState = useRef<DragState | null>(null);
   const [isDragging, setIsDragging] = useState(false);
   const [sinkDragProject, setSinkDragProject] = useState<Project | null>(null);
   const [dragCount, setDragCount] = useState(0);
@@ -99,19 +99,19 @@ export function useSceneGestures(
   );
 
   const handleBegin = useStableCallback(({ x, y }: { x: number; y: number }) => {
-    grip.current = createGrip(scene, x, y);
+    dragState.current = createDragState(scene, x, y);
   });
 
   const handleUpdate = useStableCallback(({ x }: { x: number }) => {
-    if (!grip.current) {
+    if (!dragState.current) {
       return;
     }
-    const { itemId, track, startX, mmPerPoint } = grip.current;
+    const { itemId, track, startX, mmPerPoint } = dragState.current;
     const valueMm = getDraggedValue(track, (x - startX) * mmPerPoint, SNAP_DISTANCE * mmPerPoint);
-    if (valueMm === grip.current.valueMm) {
+    if (valueMm === dragState.current.valueMm) {
       return;
     }
-    grip.current.valueMm = valueMm;
+    dragState.current.valueMm = valueMm;
     if ([...track.snapsMm, track.range.min, track.range.max].includes(valueMm)) {
       haptics.triggerLightImpact();
     }
@@ -123,11 +123,11 @@ export function useSceneGestures(
   });
 
   const handleEnd = useStableCallback(({ canceled }: { canceled: boolean }) => {
-    if (!grip.current) {
+    if (!dragState.current) {
       return;
     }
-    const { itemId, track, valueMm } = grip.current;
-    grip.current = null;
+    const { itemId, track, valueMm } = dragState.current;
+    dragState.current = null;
     if (!canceled && valueMm !== track.startMm) {
       handlers.onDrop(itemId, valueMm);
     }

@@ -28,3 +28,11 @@ export function listMissingRecords<T extends { id: string }>(
 export function deactivateRecord<T extends { active: boolean }>(record: T): T {
   return { ...record, active: false };
 }
+
+/** A picker hides discontinued records, except the one that the project uses. */
+export function listSelectableRecords<T extends { id: string; active: boolean }>(
+  records: readonly T[],
+  selectedId: string | null,
+): T[] {
+  return records.filter(record => record.active || record.id === selectedId);
+}

@@ -17,7 +17,7 @@ export function ShadeBrowser(gridOptions: ShadeGridOptions): ReactElement {
   const favoriteShadeIds = useAppSelector(state => selectSettings(state).favoriteShadeIds);
   const [typedQuery, setTypedQuery] = useState('');
   const [filter, setFilter] = useState<ShadeFilter>('all');
-  // Typing never waits for the grid.
+  // Deferred, so that rendering the grid does not block typing.
   const query = useDeferredValue(typedQuery.trim());
 
   const favoriteIds = useMemo(() => new Set(favoriteShadeIds), [favoriteShadeIds]);

@@ -27,7 +27,7 @@ const CHANGE_TITLES: [ChangeType, string][] = [
   ['discontinued', 'Discontinued'],
 ];
 
-export interface ChangeGroup {
+interface ChangeGroup {
   title: string;
   changes: RecordChange[];
 }

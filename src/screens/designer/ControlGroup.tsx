@@ -1,15 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme';
-
-export function GroupLabel({ children }: { children: string }): ReactNode {
-  return (
-    <Text role="heading" variant="caption" tone="secondary">
-      {children}
-    </Text>
-  );
-}
+import { GroupLabel } from './GroupLabel';
 
 /** A wrapping row of chips or checkboxes, under an optional label. */
 export function ControlGroup({

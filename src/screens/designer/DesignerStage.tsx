@@ -5,10 +5,11 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
 import { sizes, spacing } from '../../components/theme';
+import { selectWarningSummary } from '../../store/designer/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { DesignerHeader } from './DesignerHeader';
 import { DesignScene, type DesignSceneProps } from './DesignScene';
-import { selectWarningSummary, WarningsButton } from './WarningsButton';
+import { WarningsButton } from './WarningsButton';
 
 interface DesignerStageProps extends Omit<DesignSceneProps, 'topInset'> {
   /** The height at the bottom that the panel or the home bar covers. */

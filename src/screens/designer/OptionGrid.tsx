@@ -1,7 +1,7 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../components/theme';
-import { OptionRow } from './OptionRow';
+import { OptionRow, type OptionRowProps } from './OptionRow';
 import { SIDE_PANEL_WIDTH, useIsSideBySide } from './panelLayout';
 
 const GRID_WIDTH = SIDE_PANEL_WIDTH - 2 * spacing.screen;
@@ -9,14 +9,9 @@ const GAP = spacing.sm;
 /** The grid is not virtualised, and must not push the controls after it out of view. */
 const MAX_ROW_COUNT = 4;
 
-type OptionGridProps<Option extends { id: string }> = Omit<
-  ComponentProps<typeof OptionRow<Option>>,
-  'header' | 'footer'
->;
-
 /** Shows every option at once in a tablet's tall panel, and an `OptionRow` elsewhere. */
 export function OptionGrid<Option extends { id: string }>(
-  props: OptionGridProps<Option>,
+  props: Omit<OptionRowProps<Option>, 'header'>,
 ): ReactNode {
   const { label, options, optionWidth, renderOption } = props;
   const isSideBySide = useIsSideBySide();

@@ -2,9 +2,7 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../components/theme';
 
-const PRICE_CHARACTER_WIDTH = 7.5;
-
-interface OptionRowProps<Option> {
+export interface OptionRowProps<Option> {
   label: string;
   options: readonly Option[];
   /** The row opens with this option in view. */
@@ -13,7 +11,6 @@ interface OptionRowProps<Option> {
   optionWidth: number;
   renderOption: (option: Option) => ReactElement;
   header?: ReactElement;
-  footer?: ReactElement;
 }
 
 /** A horizontal, virtualised row of equally wide options that spans the panel. */
@@ -24,7 +21,6 @@ export function OptionRow<Option extends { id: string }>({
   optionWidth,
   renderOption,
   header,
-  footer,
 }: OptionRowProps<Option>): ReactNode {
   const listRef = useRef<FlatList<Option>>(null);
   const hasRevealedSelection = useRef(false);
@@ -51,7 +47,6 @@ export function OptionRow<Option extends { id: string }>({
       keyExtractor={option => option.id}
       renderItem={({ item }) => <View style={{ width }}>{renderOption(item)}</View>}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
       onContentSizeChange={revealSelection}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -60,14 +55,6 @@ export function OptionRow<Option extends { id: string }>({
     />
   );
 }
-
-/** Estimates the width that keeps the longest of the options' prices on one line. */
-export function estimatePriceWidth(priceTexts: string[]): number {
-  return Math.max(0, ...priceTexts.map(text => text.length)) * PRICE_CHARACTER_WIDTH;
-}
-
-/** Makes an option as tall as the row. */
-export const optionStyles = StyleSheet.create({ option: { flexGrow: 1 } });
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, marginHorizontal: -spacing.screen },

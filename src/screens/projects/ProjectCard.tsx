@@ -5,7 +5,7 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { useIsLargeText } from '../../components/fontScale';
 import { IconButton } from '../../components/IconButton';
-import { SceneThumbnail } from '../../components/scene';
+import { SceneThumbnail } from '../../components/scene/SceneThumbnail';
 import { APPEARANCE_BY_SEVERITY } from '../../components/severity';
 import { ShadeSwatch } from '../../components/ShadeSwatch';
 import { Text } from '../../components/Text';

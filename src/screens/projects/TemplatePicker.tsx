@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OptionCard } from '../../components/OptionCard';
-import { SceneThumbnail } from '../../components/scene';
+import { SceneThumbnail } from '../../components/scene/SceneThumbnail';
 import { ScrollRow } from '../../components/ScrollRow';
 import { Text } from '../../components/Text';
 import { radii, spacing } from '../../components/theme';

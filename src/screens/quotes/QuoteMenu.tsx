@@ -16,7 +16,7 @@ interface QuoteMenuProps {
   onDeleted?: () => void;
 }
 
-/** Stays mounted, because its confirmation outlives the action sheet. */
+/** Stays mounted, because its confirmation opens after the action sheet has closed. */
 export function QuoteMenu({ quote, onClose, onDeleted }: QuoteMenuProps): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();

@@ -2,7 +2,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
-import { SceneThumbnail } from '../../components/scene';
+import { SceneThumbnail } from '../../components/scene/SceneThumbnail';
 import { createThemedStyles, radii } from '../../components/theme';
 import type { CollectionRecords } from '../../domain/collection';
 import type { Project } from '../../domain/project';

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { EditContext } from '../../domain/edits';
-import type { Project } from '../../domain/project';
+import { getDiscontinuedMessages, type Project } from '../../domain/project';
+import { listFitWarnings } from '../../domain/warnings';
 import { selectCollection } from '../collection/selectors';
 import { selectProject } from '../projects/selectors';
 import { selectDisplayUnit } from '../settings/selectors';
@@ -31,3 +32,14 @@ export const selectEditContext = createSelector(
   [selectCollection, selectDisplayUnit],
   (collection, displayUnit): EditContext => ({ collection, displayUnit }),
 );
+
+/** The title of the only warning, the number of several, or null. */
+export function selectWarningSummary(state: RootState, projectId: string): string | null {
+  const project = selectDesign(state, projectId);
+  const context = selectEditContext(state);
+  const titles = [
+    ...getDiscontinuedMessages(project, context.collection),
+    ...listFitWarnings(project, context).map(warning => warning.title),
+  ];
+  return titles.length > 1 ? `${titles.length} warnings` : (titles[0] ?? null);
+}

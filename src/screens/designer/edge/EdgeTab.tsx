@@ -2,16 +2,15 @@ import type { ReactNode } from 'react';
 import { Checkbox } from '../../../components/Checkbox';
 import { OptionCard } from '../../../components/OptionCard';
 import { Text } from '../../../components/Text';
-import type { EdgeProfile } from '../../../domain/collection';
+import { listSelectableRecords, type EdgeProfile } from '../../../domain/collection';
 import { getEdgePrice } from '../../../domain/pricing';
 import { END_SIDES, SIDE_LABELS } from '../../../domain/project';
 import { selectCollection } from '../../../store/collection/selectors';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPricing, selectUnitPriceFormatter } from '../../../store/settings/selectors';
 import { ControlGroup } from '../ControlGroup';
-import { listChoices } from '../listChoices';
 import { OptionGrid } from '../OptionGrid';
-import { estimatePriceWidth, optionStyles } from '../OptionRow';
+import { estimatePriceWidth, optionStyles } from '../optionLayout';
 import { useDesign, useEditDesign, type DesignProps } from '../useDesign';
 import { EdgeThumbnail } from './EdgeThumbnail';
 
@@ -24,7 +23,7 @@ export function EdgeTab({ projectId }: DesignProps): ReactNode {
   const pricing = useAppSelector(selectPricing);
   const formatUnitPrice = useAppSelector(selectUnitPriceFormatter);
   const editDesign = useEditDesign(projectId);
-  const choices = listChoices(edges, edgeProfileId);
+  const choices = listSelectableRecords(edges, edgeProfileId);
   const formatPrice = (edge: EdgeProfile): string =>
     `${formatUnitPrice(getEdgePrice(edge, pricing).unitPrice)}/m`;
   return (

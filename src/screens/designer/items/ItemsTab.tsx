@@ -12,7 +12,7 @@ import { editProject } from '../../../store/designer/thunks';
 import { useAppDispatch } from '../../../store/hooks';
 import { ControlGroup } from '../ControlGroup';
 import { OptionGrid } from '../OptionGrid';
-import { optionStyles } from '../OptionRow';
+import { optionStyles } from '../optionLayout';
 import { useDesign, useEditDesign, type DesignProps } from '../useDesign';
 import { CabinetWidthField } from './CabinetWidthField';
 import { ItemThumbnail } from './ItemThumbnail';
@@ -31,6 +31,7 @@ export function ItemsTab({ projectId, selectedItemId, onSelectItem }: ItemsTabPr
   const [browsedKind, setBrowsedKind] = useState<ItemKind>('mirror');
   const selectedItem = project.placedItems.find(item => item.id === selectedItemId);
   const kind = selectedItem?.kind ?? browsedKind;
+  // The selected item's kind stays open after the selection is cleared.
   if (kind !== browsedKind) {
     setBrowsedKind(kind);
   }

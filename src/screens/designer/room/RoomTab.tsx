@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import { FLOOR_FINISHES, WALL_FINISHES } from '../../../domain/room/finishes';
-import { GroupLabel } from '../ControlGroup';
+import { GroupLabel } from '../GroupLabel';
 import { OptionGrid } from '../OptionGrid';
 import { SWATCH_OPTION_WIDTH, SwatchOption } from '../SwatchOption';
 import { useDesign, useEditDesign, type DesignProps } from '../useDesign';

@@ -16,7 +16,7 @@ import {
 } from '../../../domain/project';
 import { selectEditContext } from '../../../store/designer/selectors';
 import { useAppSelector } from '../../../store/hooks';
-import { GroupLabel } from '../ControlGroup';
+import { GroupLabel } from '../GroupLabel';
 import { useEditDesign } from '../useDesign';
 
 const PATTERN_OPTIONS = FAUCET_HOLE_PATTERNS.map(value => ({

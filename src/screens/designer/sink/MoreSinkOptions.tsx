@@ -9,7 +9,7 @@ import { Text } from '../../../components/Text';
 import { sizes, spacing } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { isSinkPlacementValid, SINK_COUNT_RANGE } from '../../../domain/project';
-import { GroupLabel } from '../ControlGroup';
+import { GroupLabel } from '../GroupLabel';
 import { useEditDesign } from '../useDesign';
 import { FaucetHoleControl } from './FaucetHoleControl';
 import { SinkPositionFields } from './SinkPositionFields';

@@ -6,14 +6,15 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { OptionCard } from '../../../components/OptionCard';
 import { Text } from '../../../components/Text';
-import { findRecord } from '../../../domain/collection';
+import { spacing } from '../../../components/theme';
+import { findRecord, listSelectableRecords } from '../../../domain/collection';
 import { getSinkPrice } from '../../../domain/pricing';
 import { isSinkPlacementValid } from '../../../domain/project';
 import { selectCollection } from '../../../store/collection/selectors';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPricing, selectUnitPriceFormatter } from '../../../store/settings/selectors';
-import { listChoices } from '../listChoices';
-import { estimatePriceWidth, OptionRow, optionStyles } from '../OptionRow';
+import { estimatePriceWidth, optionStyles } from '../optionLayout';
+import { OptionRow } from '../OptionRow';
 import { useDesign, useEditDesign, type DesignProps } from '../useDesign';
 import { MoreSinkOptions } from './MoreSinkOptions';
 import { MountControl } from './MountControl';
@@ -32,7 +33,7 @@ export function SinkTab({ projectId }: DesignProps): ReactNode {
   const formatUnitPrice = useAppSelector(selectUnitPriceFormatter);
   const editDesign = useEditDesign(projectId);
   const model = findRecord(sinks, project.sinkId);
-  const choices = listChoices(sinks, project.sinkId);
+  const choices = listSelectableRecords(sinks, project.sinkId);
   const priceTexts = choices.map(choice => formatUnitPrice(getSinkPrice(choice, pricing)));
   return (
     <>
@@ -97,5 +98,5 @@ export function SinkTab({ projectId }: DesignProps): ReactNode {
 
 const styles = StyleSheet.create({
   noSink: { flexGrow: 1, justifyContent: 'center' },
-  hint: { paddingTop: 24, paddingHorizontal: 24 },
+  hint: { paddingTop: spacing.xl, paddingHorizontal: spacing.xl },
 });

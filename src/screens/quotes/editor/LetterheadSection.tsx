@@ -5,7 +5,7 @@ import { ListSection } from '../../../components/ListSection';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSettings } from '../../../store/settings/selectors';
 
-/** Leads to the settings that every quote prints. */
+/** Links to the settings that every quote prints. */
 export function LetterheadSection(): ReactNode {
   const navigation = useNavigation();
   const { company, quoteTerms } = useAppSelector(selectSettings);

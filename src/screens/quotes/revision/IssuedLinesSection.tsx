@@ -1,37 +1,16 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatAccessibleName } from '../../../components/accessibleName';
-import { FullScreenDrawing } from '../../../components/drawing/FullScreenDrawing';
 import { ListSection } from '../../../components/ListSection';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
-import { buildPagePicture } from '../../../domain/documents';
-import { buildDrawing } from '../../../domain/drawing';
 import { formatMoney } from '../../../domain/money';
-import { buildLineDrawingPage, type IssuedLine, type QuoteRevision } from '../../../domain/quote';
+import type { IssuedLine, QuoteRevision } from '../../../domain/quote';
 import { describeTop } from '../quoteLabels';
 import { TopSummary } from '../TopSummary';
 import { useLimitedRows } from '../useLimitedRows';
-
-interface IssuedDrawingProps {
-  revision: QuoteRevision;
-  line: IssuedLine;
-  onClose: () => void;
-}
-
-function IssuedDrawing({ revision, line, onClose }: IssuedDrawingProps): ReactNode {
-  const pictures = useMemo(() => {
-    const { lines, collection, displayUnit, paperSize } = revision.content;
-    const lineNumber = lines.indexOf(line) + 1;
-    const page = buildLineDrawingPage(revision, line, { lineNumber, pageNumber: 1, pageCount: 1 });
-    return {
-      drawing: buildDrawing(line.project, collection, displayUnit),
-      printedPage: buildPagePicture(page, paperSize),
-    };
-  }, [revision, line]);
-  return <FullScreenDrawing {...pictures} onClose={onClose} />;
-}
+import { IssuedDrawing } from './IssuedDrawing';
 
 export function IssuedLinesSection({ revision }: { revision: QuoteRevision }): ReactNode {
   const { lines, collection, displayUnit, currency } = revision.content;

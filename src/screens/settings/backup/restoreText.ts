@@ -39,12 +39,12 @@ const LABEL_BY_CHOICE: Record<ChoiceName, string> = {
   company: 'Company details',
 };
 
-export interface SummaryRow {
+interface SummaryRow {
   title: string;
   subtitle?: string;
 }
 
-export interface SummarySection {
+interface SummarySection {
   title: string;
   footer?: string;
   rows: SummaryRow[];

@@ -1,2 +1,0 @@
-export { SceneThumbnail } from './SceneThumbnail';
-export { SceneView } from './SceneView';
