@@ -1,6 +1,7 @@
 import { createAppStore, type AppStore } from '../../src/store/createAppStore';
 import { connectivityChanged } from '../../src/store/deviceSlice';
 import { launchApp } from '../../src/store/launch/launchApp';
+import type { RecordKind } from '../../src/store/persistence/recordTable';
 import { createFakeServices, type FakeServices } from '../fakes';
 import { createStorageEntries, type StoredData } from '../fixtures/storageEntries';
 
@@ -36,4 +37,8 @@ export function restartStore({
   services,
 }: Pick<LaunchedStore, 'services'>): Promise<LaunchedStore> {
   return launchStore({ services: services.restart() });
+}
+
+export function listStoredKeys(services: FakeServices, kind: RecordKind): string[] {
+  return [...services.storage.entries.keys()].filter(key => key.startsWith(`${kind}:`));
 }

@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import type { Project } from '../../src/domain/project';
 import { AUTOSAVE_DELAY_MS } from '../../src/store/designer/autosave';
 import { getRecordKey } from '../../src/store/persistence/recordTable';
@@ -24,4 +25,9 @@ export async function readSavedProject(
 ): Promise<Project> {
   await advanceTime(AUTOSAVE_DELAY_MS);
   return JSON.parse(services.storage.entries.get(getRecordKey('project', projectId)) ?? 'null');
+}
+
+/** The Designer's footer button, whose name has the live total. */
+export function getLiveTotal(): ReturnType<typeof screen.getByRole> {
+  return screen.getByRole('button', { name: /^Estimated total/ });
 }

@@ -162,7 +162,7 @@ describe('in inches', () => {
     expect(field.getValues().at(-1)).toBe(572);
   });
 
-  test('the fraction keys go away on blur', () => {
+  test('hides the fraction keys on blur', () => {
     renderLengthField({ unit: 'in' });
     enterText('22');
     expect(screen.queryByRole('button', { name: '1/2 inch' })).toBeNull();

@@ -69,12 +69,12 @@ function getCenter(name: string) {
   return { x: left + width / 2, y: top + height / 2 };
 }
 
-function tap(point: { x: number; y: number }) {
+function tapScene(point: { x: number; y: number }) {
   const events = [State.BEGAN, State.ACTIVE, State.END].map(state => ({ state, ...point }));
   act(() => fireGestureHandler(getByGestureTestId('scene-tap'), events));
 }
 
-function drag(name: string, distances: number[], endState: State = State.END) {
+function dragTarget(name: string, distances: number[], endState: State = State.END) {
   const { x, y } = getCenter(name);
   const events = [
     { state: State.BEGAN, x, y },
@@ -104,7 +104,7 @@ describe('selection', () => {
   test('selects the tapped item', () => {
     const { onSelectItem } = renderScene();
 
-    tap(getCenter('Halo mirror'));
+    tapScene(getCenter('Halo mirror'));
 
     expect(onSelectItem).toHaveBeenCalledWith(MIRROR_ID);
   });
@@ -112,7 +112,7 @@ describe('selection', () => {
   test('clears the selection when the wall is tapped', () => {
     const { onSelectItem } = renderScene({ selectedItemId: MIRROR_ID });
 
-    tap({ x: 10, y: 10 });
+    tapScene({ x: 10, y: 10 });
 
     expect(onSelectItem).toHaveBeenCalledWith(null);
   });
@@ -130,7 +130,7 @@ describe('dragging', () => {
   test('reports one move at the end of a drag', () => {
     const { onMoveItem } = renderScene();
 
-    drag('Halo mirror', [-10, -20, -30]);
+    dragTarget('Halo mirror', [-10, -20, -30]);
 
     expect(onMoveItem.mock.calls).toEqual([[MIRROR_ID, expect.any(Number)]]);
   });
@@ -138,7 +138,7 @@ describe('dragging', () => {
   test("stops an item at the room's bound", () => {
     const { onMoveItem } = renderScene();
 
-    drag('Halo mirror', [-500]);
+    dragTarget('Halo mirror', [-500]);
 
     expect(onMoveItem).toHaveBeenCalledWith(MIRROR_ID, -900);
   });
@@ -146,7 +146,7 @@ describe('dragging', () => {
   test('stops the sink 50 mm from the end', () => {
     const { onMoveSinks } = renderScene({ focus: 'sink' });
 
-    drag('Sink', [300]);
+    dragTarget('Sink', [300]);
 
     expect(onMoveSinks).toHaveBeenCalledWith(650);
   });
@@ -155,7 +155,7 @@ describe('dragging', () => {
     const project = createFurnishedProject({ sinkLeftMm: 250 });
     const { onMoveSinks, triggerLightImpact } = renderScene({ project, focus: 'sink' });
 
-    drag('Sink', [10, 27, 28]);
+    dragTarget('Sink', [10, 27, 28]);
 
     expect(onMoveSinks).toHaveBeenCalledWith(350);
     expect(triggerLightImpact).toHaveBeenCalledTimes(1);
@@ -164,7 +164,7 @@ describe('dragging', () => {
   test('reports nothing for a cancelled drag', () => {
     const { onMoveItem } = renderScene();
 
-    drag('Halo mirror', [40], State.CANCELLED);
+    dragTarget('Halo mirror', [40], State.CANCELLED);
 
     expect(onMoveItem).not.toHaveBeenCalled();
   });

@@ -39,6 +39,8 @@ describe('useSettledSize', () => {
   });
 
   test('ignores the zero height of a covered screen', () => {
-    expect(renderWithHeights([420, 0]).current.height).toBe(420);
+    const result = renderWithHeights([420, 0]);
+    act(() => jest.runAllTimers());
+    expect(result.current.height).toBe(420);
   });
 });

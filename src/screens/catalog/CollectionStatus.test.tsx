@@ -58,14 +58,20 @@ test('leaving the tab dismisses the outcome of an update', async () => {
   expect(screen.queryByText('Your collection is up to date.')).not.toBeOnTheScreen();
 });
 
-test('shows progress and disables the button during an update', async () => {
+async function startStalledUpdate() {
   const services = await openCatalog();
   services.endpoint.publishSecondVersion();
   services.endpoint.setMode('timeout', { match: '/images/' });
-
   await pressButton('Update collection');
+}
 
+test('shows progress during an update', async () => {
+  await startStalledUpdate();
   expect(screen.getByRole('progressbar', { name: 'Updating the collection' })).toBeOnTheScreen();
+});
+
+test('disables the button during an update', async () => {
+  await startStalledUpdate();
   expect(screen.getByRole('button', { name: 'Update collection' })).toBeDisabled();
 });
 
@@ -137,13 +143,15 @@ test.each(['timeout', 'unreachable', 'refuse'] as const)(
   },
 );
 
-test('shows the Offline banner only until the connection is back', async () => {
-  const services = await openCatalog({ isOnline: false });
+test('shows the Offline banner without a connection', async () => {
+  await openCatalog({ isOnline: false });
   expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+});
 
+test('hides the Offline banner when the connection is back', async () => {
+  const services = await openCatalog({ isOnline: false });
   act(() => services.connectivity.setOnline(true));
   await advanceTime(50);
-
   expect(screen.queryByText(OFFLINE_MESSAGE)).not.toBeOnTheScreen();
 });
 

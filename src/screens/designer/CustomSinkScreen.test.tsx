@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { createTestSinkModel } from '../../../dev/fixtures/collection';
 import { createTestProject, createTestProjectWithSink } from '../../../dev/fixtures/project';
 import { createTestSettings } from '../../../dev/fixtures/settings';
-import { openDesigner, readSavedProject } from '../../../dev/testing/openDesigner';
+import { getLiveTotal, openDesigner, readSavedProject } from '../../../dev/testing/openDesigner';
+import { readSavedSettings } from '../../../dev/testing/openSettings';
 import { enterText, pressButton } from '../../../dev/testing/renderApp';
 
 jest.useFakeTimers();
@@ -37,7 +38,7 @@ async function editOwnSink(settings = {}, projectOverrides = {}) {
 }
 
 function readOwnSinks(services) {
-  return JSON.parse(services.storage.entries.get('settings:current')).customSinkModels;
+  return readSavedSettings(services).customSinkModels;
 }
 
 test('an own sink priced at 0 adds only its cutout to the total', async () => {
@@ -45,7 +46,7 @@ test('an own sink priced at 0 adds only its cutout to the total', async () => {
 
   await pressButton('Save sink');
 
-  expect(screen.getByRole('button', { name: 'Estimated total $4,800.00' })).toBeOnTheScreen();
+  expect(getLiveTotal()).toHaveAccessibleName('Estimated total $4,800.00');
 });
 
 test('refuses a cutout that is wider than the sink', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTestProjectWithSink } from '../../../dev/fixtures/project';
-import { pressButton, pressByRole, renderApp } from '../../../dev/testing/renderApp';
+import { openDesigner } from '../../../dev/testing/openDesigner';
+import { pressButton, pressByRole } from '../../../dev/testing/renderApp';
 
 jest.useFakeTimers();
 
@@ -10,8 +11,7 @@ async function openDrawing(projectOverrides = {}, settings = {}) {
     upstandOn: true,
     ...projectOverrides,
   });
-  const services = await renderApp({ projects: [project], settings });
-  await pressButton(/^Hotel 2F/);
+  const services = await openDesigner(project, 'Size', { settings });
   await pressButton('Drawing');
   return services;
 }
@@ -92,14 +92,20 @@ test('shows progress while the PDF is printing', async () => {
   expect(screen.getByRole('button', { name: 'Creating PDF…' })).toBeBusy();
 });
 
-test('explains a failed export and offers it again', async () => {
+async function exportWithFailure() {
   const services = await openDrawing();
   services.faults.inject({ effect: 'fail', operations: ['pdfRenderer.renderPdf'] });
   await pressButton('Export PDF');
-
   await pressButton('Share PDF');
+}
 
+test('explains a failed export', async () => {
+  await exportWithFailure();
   expect(screen.getByText(/The file could not be created/)).toBeVisible();
+});
+
+test('offers a failed export again', async () => {
+  await exportWithFailure();
   expect(screen.getByRole('button', { name: 'Share PDF' })).toBeEnabled();
 });
 

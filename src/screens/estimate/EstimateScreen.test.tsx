@@ -64,10 +64,13 @@ test('a line that does not apply says so', async () => {
   );
 });
 
-test('says that the estimate is preliminary and uses sample prices', async () => {
+test('says that the estimate is preliminary', async () => {
   await openEstimate(createTestProject());
-
   expect(screen.getByText(/This is a preliminary estimate/)).toBeOnTheScreen();
+});
+
+test('marks the sample collection’s prices', async () => {
+  await openEstimate(createTestProject());
   expect(screen.getByText('Sample prices')).toBeOnTheScreen();
 });
 

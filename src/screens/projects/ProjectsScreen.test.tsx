@@ -4,6 +4,7 @@ import { createFakeServices } from '../../../dev/fakes';
 import { hangForever } from '../../../dev/fakes/faults';
 import { createTestProject, createTestProjectWithSink } from '../../../dev/fixtures/project';
 import { createStorageEntries } from '../../../dev/fixtures/storageEntries';
+import { listStoredKeys } from '../../../dev/testing/launchStore';
 import {
   advanceTime,
   enterText,
@@ -24,6 +25,8 @@ const COTTAGE = createTestProject({
   name: 'Café cottage',
   updatedAt: '2027-01-02T12:00:00.000Z',
 });
+
+const UNREADABLE_ENTRIES = { 'project:a': '{', 'project:b': '', 'send:c': '{"schemaVersion":99}' };
 
 function listCardNames() {
   return screen
@@ -86,9 +89,7 @@ test('creates one project for a double tap', async () => {
   fireEvent.press(button);
   await advanceTime(50);
 
-  expect(
-    [...services.storage.entries.keys()].filter(key => key.startsWith('project:')),
-  ).toHaveLength(1);
+  expect(listStoredKeys(services, 'project')).toHaveLength(1);
 });
 
 test('reads a card as its name, total, shade, size and date', async () => {
@@ -186,11 +187,12 @@ test('does not report missing results while projects are still loading', async (
   expect(screen.queryByText('No projects found')).toBeNull();
 });
 
-test('reports unreadable records of every kind, and lists the others', async () => {
-  const storageEntries = { 'project:a': '{', 'project:b': '', 'send:c': '{"schemaVersion":99}' };
-
-  await renderApp({ projects: [HOTEL], storageEntries });
-
+test('reports unreadable records of every kind', async () => {
+  await renderApp({ projects: [HOTEL], storageEntries: UNREADABLE_ENTRIES });
   expect(screen.getByText('Could not open 2 projects, 1 email')).toBeOnTheScreen();
+});
+
+test('lists the readable projects beside unreadable records', async () => {
+  await renderApp({ projects: [HOTEL], storageEntries: UNREADABLE_ENTRIES });
   expect(listCardNames()).toEqual(['Hotel 2F']);
 });

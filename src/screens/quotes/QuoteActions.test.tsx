@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestQuote, createTestRevision } from '../../../dev/fixtures/quote';
+import { listStoredKeys } from '../../../dev/testing/launchStore';
 import { openQuote } from '../../../dev/testing/openQuote';
 import { advanceTime, pressButton, pressByRole } from '../../../dev/testing/renderApp';
 
@@ -14,26 +15,26 @@ async function submitSendForm() {
   await advanceTime(1000);
 }
 
-function listStoredKeys(services, kind) {
-  return [...services.storage.entries.keys()].filter(key => key.startsWith(`${kind}:`));
-}
-
-test('exporting a draft shares its PDF and lists revision 1', async () => {
+test('exporting a draft shares its PDF', async () => {
   const services = await openQuote();
   await pressButton('Export PDF');
-
   await pressButton('Share PDF');
-
   expect(services.shareSheet.sharedFiles).toMatchObject([
     { fileName: 'Quote Q-0001 revision 1.pdf' },
   ]);
+});
+
+test('exporting a draft lists it as revision 1', async () => {
+  await openQuote();
+  await pressButton('Export PDF');
+  await pressButton('Share PDF');
   expect(screen.getByRole('button', { name: /^Revision 1.*\$4,200\.00/ })).toBeVisible();
 });
 
 test('exports the workshop version when prices are switched off', async () => {
   const services = await openQuote();
   await pressButton('Export PDF');
-  fireEvent.press(screen.getByRole('switch', { name: /^Include prices/ }));
+  await pressByRole('switch', /^Include prices/);
 
   await pressButton('Share PDF');
 
@@ -98,16 +99,25 @@ test('shows the drawing of a revision whose project was deleted', async () => {
   expect(screen.getByRole('img', { name: /^Top view/ })).toBeVisible();
 });
 
-test('deleting a quote deletes its queued email', async () => {
-  const services = await openQuote({ quotes: [QUOTE], isOnline: false });
-  await pressButton('Send by email');
-  await submitSendForm();
-  await pressButton('Done');
-  await pressButton('Quote options');
-  await pressButton('Delete');
-  expect(screen.getByText(/still queued/)).toBeVisible();
+describe('deleting a quote with a queued email', () => {
+  async function openDeleteDialog() {
+    const services = await openQuote({ quotes: [QUOTE], isOnline: false });
+    await pressButton('Send by email');
+    await submitSendForm();
+    await pressButton('Done');
+    await pressButton('Quote options');
+    await pressButton('Delete');
+    return services;
+  }
 
-  await pressButton('Delete');
+  test('warns that the email is still queued', async () => {
+    await openDeleteDialog();
+    expect(screen.getByText(/still queued/)).toBeVisible();
+  });
 
-  expect(listStoredKeys(services, 'send')).toEqual([]);
+  test('deletes the email', async () => {
+    const services = await openDeleteDialog();
+    await pressButton('Delete');
+    expect(listStoredKeys(services, 'send')).toEqual([]);
+  });
 });

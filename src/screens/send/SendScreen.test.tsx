@@ -58,7 +58,7 @@ test('sends the PDF as it was when Send was tapped', async () => {
   expect(services.endpoint.sends[0]?.pdfText).toContain('1200 × 500');
 });
 
-test('forgives spaces around the address', async () => {
+test('trims spaces around the address', async () => {
   const { endpoint } = await openSendScreen();
 
   await sendTo(`  ${RECIPIENT} `);
@@ -138,14 +138,18 @@ test('keeps the estimate off when the role changes', async () => {
   expect(getEstimateSwitch()).not.toBeChecked();
 });
 
-test('uses the sender’s email for replies, and does not ask again', async () => {
+test('uses the sender’s email for replies', async () => {
   const { endpoint } = await openSendScreen();
   await enterText('Your email (optional)', 'ann@dealer.example');
   await sendTo(RECIPIENT);
-
-  await pressButton('Send another');
-
   expect(endpoint.sends[0]?.fields.replyTo).toBe('ann@dealer.example');
+});
+
+test('asks for the sender’s email only once', async () => {
+  await openSendScreen();
+  await enterText('Your email (optional)', 'ann@dealer.example');
+  await sendTo(RECIPIENT);
+  await pressButton('Send another');
   expect(screen.queryByLabelText('Your email (optional)')).toBeNull();
 });
 
@@ -176,17 +180,25 @@ test.each(['pdfRenderer.renderPdf', 'storage.setMany'] as const)(
   },
 );
 
-test('retries a refused send from the list of earlier sends', async () => {
-  const { endpoint } = await openSendScreen();
-  endpoint.setMode('refuse', { match: 'POST /send', count: 1, message: 'Try again later.' });
-  await sendTo(RECIPIENT);
-  await pressButton('Edit email');
-  expect(screen.getByText('Failed. Try again later.')).toBeOnTheScreen();
+describe('a refused send in the list of earlier sends', () => {
+  async function openFormAfterRefusal() {
+    const { endpoint } = await openSendScreen();
+    endpoint.setMode('refuse', { match: 'POST /send', count: 1, message: 'Try again later.' });
+    await sendTo(RECIPIENT);
+    await pressButton('Edit email');
+  }
 
-  await pressButton(`Retry the email to ${RECIPIENT}`);
-  await advanceTime(1000);
+  test('shows the server’s reason', async () => {
+    await openFormAfterRefusal();
+    expect(screen.getByText('Failed. Try again later.')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText(/^Sent today at/)).toBeOnTheScreen();
+  test('is sent by Retry', async () => {
+    await openFormAfterRefusal();
+    await pressButton(`Retry the email to ${RECIPIENT}`);
+    await advanceTime(1000);
+    expect(screen.getByText(/^Sent today at/)).toBeOnTheScreen();
+  });
 });
 
 test('asks before discarding typed text', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestProject, createTestProjectWithSink } from '../../../../dev/fixtures/project';
-import { openDesigner, readSavedProject } from '../../../../dev/testing/openDesigner';
+import { getLiveTotal, openDesigner, readSavedProject } from '../../../../dev/testing/openDesigner';
 import { enterText, pressButton, pressByRole } from '../../../../dev/testing/renderApp';
 
 jest.useFakeTimers();
@@ -10,7 +10,7 @@ test('choosing a sink adds its price and a cutout to the total', async () => {
 
   await pressByRole('radio', /^Linea 50/);
 
-  expect(screen.getByRole('button', { name: 'Estimated total $8,000.00' })).toBeOnTheScreen();
+  expect(getLiveTotal()).toHaveAccessibleName('Estimated total $8,000.00');
 });
 
 test('No sink removes the sink', async () => {
@@ -63,12 +63,15 @@ test('a model that does not fit is disabled with the reason', async () => {
 });
 
 test('a mount that the model lacks prompts for another model', async () => {
-  const services = await openDesigner(createTestProjectWithSink(), 'Sink');
+  await openDesigner(createTestProjectWithSink(), 'Sink');
   await pressByRole('radio', 'Vessel');
   expect(screen.getByText('Linea 50 has no vessel version.')).toBeOnTheScreen();
+});
 
+test('a model chosen at the prompt takes the requested mount', async () => {
+  const services = await openDesigner(createTestProjectWithSink(), 'Sink');
+  await pressByRole('radio', 'Vessel');
   await pressByRole('radio', /^Quadra 46/);
-
   expect(await readSavedProject(services)).toMatchObject({
     sinkId: 'quadra-46',
     sinkMount: 'vessel',

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestProject, createTestProjectWithSink } from '../../../../dev/fixtures/project';
-import { openDesigner, readSavedProject } from '../../../../dev/testing/openDesigner';
+import { getLiveTotal, openDesigner, readSavedProject } from '../../../../dev/testing/openDesigner';
 import { enterText, pressButton, pressByRole } from '../../../../dev/testing/renderApp';
 
 jest.useFakeTimers();
@@ -10,7 +10,7 @@ test('a typed length changes the live total', async () => {
 
   await enterText('Length', '1500');
 
-  expect(screen.getByRole('button', { name: 'Estimated total $5,250.00' })).toBeOnTheScreen();
+  expect(getLiveTotal()).toHaveAccessibleName('Estimated total $5,250.00');
 });
 
 test.each([
@@ -85,13 +85,17 @@ test('acceptance check 7: an undermount on a top 350 mm deep does not fit', asyn
   expect(screen.getByText('Sink does not fit this top')).toBeOnTheScreen();
 });
 
-test('shows 1219 mm as 48 inches, and still stores 1219 after the field was visited', async () => {
-  const services = await openDesigner(createTestProject({ lengthMm: 1219 }), 'Size', {
+test('shows 1219 mm as 48 inches', async () => {
+  await openDesigner(createTestProject({ lengthMm: 1219 }), 'Size', {
     settings: { displayUnit: 'in' },
   });
   expect(screen.getByLabelText('Length')).toHaveDisplayValue('48');
+});
 
+test('still stores 1219 mm after its 48 inches are typed again', async () => {
+  const services = await openDesigner(createTestProject({ lengthMm: 1219 }), 'Size', {
+    settings: { displayUnit: 'in' },
+  });
   await enterText('Length', '48');
-
   expect((await readSavedProject(services)).lengthMm).toBe(1219);
 });
