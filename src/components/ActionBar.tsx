@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ContentColumn } from './ContentColumn';
@@ -6,7 +6,7 @@ import { PinnedTextLimit } from './fontScale';
 import { createThemedStyles, spacing } from './theme';
 
 /** The bar at the bottom of a screen that holds its main action, above the home bar. */
-export function ActionBar({ children }: { children: ReactNode }): ReactElement {
+export function ActionBar({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (

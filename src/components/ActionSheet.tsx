@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import type { IconComponent } from './Icon';
 import { ListRow } from './ListRow';
 import { ListSection } from './ListSection';
@@ -21,7 +21,7 @@ interface ActionSheetProps {
   onClose: () => void;
 }
 
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
   return (
     <Sheet {...sheetProps}>
       <ListSection>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { clampToRange } from '../domain/range';
 import { Text, type TextProps } from './Text';
 import { typography } from './theme';
@@ -13,7 +13,7 @@ interface AmountProps extends Pick<TextProps, 'align' | 'style'> {
 }
 
 /** A prominent sum of money. It shrinks, because a wrapped or truncated sum is easily misread. */
-export function Amount({ fittingLength, style, ...textProps }: AmountProps): ReactElement {
+export function Amount({ fittingLength, style, ...textProps }: AmountProps): ReactNode {
   const fittingScale = fittingLength / textProps.children.length;
   const fontSize = Math.floor(typography[textProps.variant].fontSize * Math.min(1, fittingScale));
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
 import { APPEARANCE_BY_SEVERITY, type Severity } from './severity';
@@ -12,7 +12,7 @@ interface BadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): ReactElement {
+export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): ReactNode {
   const { colors } = useTheme();
   const appearance = APPEARANCE_BY_SEVERITY[tone];
   return (

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from './fontScale';
 import { Icon, type IconComponent } from './Icon';
@@ -26,7 +26,7 @@ export function Banner({
   icon,
   action,
   onDismiss,
-}: BannerProps): ReactElement {
+}: BannerProps): ReactNode {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const appearance = APPEARANCE_BY_SEVERITY[tone];

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
 import { Spinner } from './Spinner';
@@ -38,7 +38,7 @@ export function Button({
   disabled = false,
   'aria-label': accessibleLabel = label,
   style,
-}: ButtonProps): ReactElement {
+}: ButtonProps): ReactNode {
   const styles = useStyles();
   const tone = TONE_BY_VARIANT[variant];
   const isPlain = variant === 'text' || variant === 'dangerText';

@@ -1,9 +1,9 @@
-import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from './theme';
 
 /** Sets buttons side by side, and stacks them when their labels do not fit on one line. */
-export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
   return (
     <View style={styles.row}>
       {Children.toArray(children)

@@ -1,12 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { createThemedStyles, radii, shadows, spacing } from './theme';
 
-export function Card({
-  padded,
-  style,
-  ...viewProps
-}: ViewProps & { padded?: boolean }): ReactElement {
+export function Card({ padded, style, ...viewProps }: ViewProps & { padded?: boolean }): ReactNode {
   const styles = useStyles();
   return <View style={[styles.card, padded && styles.padded, style]} {...viewProps} />;
 }

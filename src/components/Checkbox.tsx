@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -20,7 +20,7 @@ export function Checkbox({
   onChange,
   disabled,
   'aria-label': accessibleLabel = label,
-}: CheckboxProps): ReactElement {
+}: CheckboxProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable

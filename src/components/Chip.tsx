@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -22,7 +22,7 @@ export function Chip({
   icon,
   disabled,
   'aria-label': accessibleLabel = label,
-}: ChipProps): ReactElement {
+}: ChipProps): ReactNode {
   const styles = useStyles();
   const tone = selected ? 'inverse' : 'primary';
   return (

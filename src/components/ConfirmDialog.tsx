@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from './Button';
@@ -32,7 +32,7 @@ export function ConfirmDialog({
   loading,
   onConfirm,
   onCancel,
-}: ConfirmDialogProps): ReactElement {
+}: ConfirmDialogProps): ReactNode {
   const styles = useStyles();
   useAnnouncement(title);
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { sizes } from './theme';
 
@@ -9,7 +9,7 @@ export function ContentColumn({
   wide,
   style,
   ...viewProps
-}: ViewProps & { wide?: boolean }): ReactElement {
+}: ViewProps & { wide?: boolean }): ReactNode {
   return <View style={[styles.column, wide && styles.wideColumn, style]} {...viewProps} />;
 }
 

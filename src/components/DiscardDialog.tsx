@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { ConfirmDialog } from './ConfirmDialog';
 
 interface DiscardDialogProps {
@@ -7,7 +7,7 @@ interface DiscardDialogProps {
 }
 
 /** Asks for confirmation before typed text is discarded. */
-export function DiscardDialog({ onDiscard, onKeepEditing }: DiscardDialogProps): ReactElement {
+export function DiscardDialog({ onDiscard, onKeepEditing }: DiscardDialogProps): ReactNode {
   return (
     <ConfirmDialog
       title="Discard your changes?"

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from './theme';
 
-export function Divider(): ReactElement {
+export function Divider(): ReactNode {
   const styles = useStyles();
   return <View style={styles.line} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { useIsLargeText } from './fontScale';
@@ -15,12 +15,7 @@ interface EmptyStateProps {
   action?: { label: string; onPress: () => void; icon?: IconComponent };
 }
 
-export function EmptyState({
-  illustration,
-  title,
-  message,
-  action,
-}: EmptyStateProps): ReactElement {
+export function EmptyState({ illustration, title, message, action }: EmptyStateProps): ReactNode {
   // Above the keyboard, or with large text, the illustration would push the message out of view.
   const isKeyboardVisible = useIsKeyboardVisible();
   const isLargeText = useIsLargeText();

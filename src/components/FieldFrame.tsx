@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { createThemedStyles, radii, sizes } from './theme';
 
@@ -13,7 +13,7 @@ export function FieldFrame({
   isInvalid,
   style,
   ...viewProps
-}: FieldFrameProps): ReactElement {
+}: FieldFrameProps): ReactNode {
   const styles = useStyles();
   return (
     <View

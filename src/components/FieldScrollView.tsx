@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { spacing } from './theme';
 import { FieldFocusContext, type FieldRef } from './useFieldFocus';
@@ -15,7 +15,7 @@ export function FieldScrollView({
   children,
   style,
   contentContainerStyle,
-}: FieldScrollViewProps): ReactElement {
+}: FieldScrollViewProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   // Kept after a blur until the next scroll, because leaving a field can add a message to it.

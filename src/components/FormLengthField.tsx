@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { replaceInchFraction, type DisplayUnit } from '../domain/length';
 import { FormTextField, type FormTextFieldProps } from './FormTextField';
@@ -8,7 +8,7 @@ import { FractionKeys } from './FractionKeys';
 export function FormLengthField<Values extends FieldValues, Output>({
   unit,
   ...fieldProps
-}: FormTextFieldProps<Values, Output> & { unit: DisplayUnit }): ReactElement {
+}: FormTextFieldProps<Values, Output> & { unit: DisplayUnit }): ReactNode {
   const { field } = useController({ control: fieldProps.control, name: fieldProps.name });
   return (
     <FormTextField

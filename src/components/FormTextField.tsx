@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -15,7 +15,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   ...textFieldProps
-}: FormTextFieldProps<Values, Output>): ReactElement {
+}: FormTextFieldProps<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <TextField

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ScrollRow } from './ScrollRow';
 import { Text } from './Text';
@@ -11,7 +11,7 @@ const FRACTIONS = '1/4 1/2 3/4 1/8 3/8 5/8 7/8 1/16 3/16 5/16 7/16 9/16 11/16 13
 );
 
 /** The inch fractions that a phone's numeric keyboard cannot type. */
-export function FractionKeys({ onSelect }: { onSelect: (fraction: string) => void }): ReactElement {
+export function FractionKeys({ onSelect }: { onSelect: (fraction: string) => void }): ReactNode {
   const styles = useStyles();
   return (
     // Cancelling the pointer event leaves the focus in the input.

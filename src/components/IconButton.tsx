@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
 import { createThemedStyles, radii, shadows, sizes, type Tone } from './theme';
@@ -25,7 +25,7 @@ export function IconButton({
   iconSize = 22,
   disabled,
   style,
-}: IconButtonProps): ReactElement {
+}: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { APPEARANCE_BY_SEVERITY, type Severity } from './severity';
@@ -12,10 +12,7 @@ interface InlineMessageProps {
   tone?: Severity;
 }
 
-export function InlineMessage({
-  message = null,
-  tone = 'warning',
-}: InlineMessageProps): ReactElement | null {
+export function InlineMessage({ message = null, tone = 'warning' }: InlineMessageProps): ReactNode {
   const appearance = APPEARANCE_BY_SEVERITY[tone];
   const isAlert = tone !== 'neutral';
   useAnnouncement(isAlert ? message : null);

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
+import { useLayoutEffect, useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { useMaxFontScale } from './fontScale';
 import { createThemedStyles, fonts, useTheme } from './theme';
@@ -18,7 +18,7 @@ export function Input({
   selectTextOnFocus,
   style,
   ...inputProps
-}: InputProps): ReactElement {
+}: InputProps): ReactNode {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const maxFontScale = useMaxFontScale();

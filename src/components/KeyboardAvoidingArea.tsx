@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -14,7 +14,7 @@ export function KeyboardAvoidingArea({
   children,
   bottomInset = 0,
   style,
-}: KeyboardAvoidingAreaProps): ReactElement {
+}: KeyboardAvoidingAreaProps): ReactNode {
   return (
     <KeyboardAvoidingView
       behavior="padding"

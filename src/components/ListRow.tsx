@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatAccessibleName } from './accessibleName';
 import { useIsLargeText } from './fontScale';
@@ -40,7 +40,7 @@ export function ListRow({
   onPress,
   showChevron = !!onPress && !trailing,
   disabled,
-}: ListRowProps): ReactElement {
+}: ListRowProps): ReactNode {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const content = (

@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from './Card';
 import { Divider } from './Divider';
@@ -12,7 +12,7 @@ interface ListSectionProps {
 }
 
 /** A card of rows, with a line between its direct children. */
-export function ListSection({ title, footer, children }: ListSectionProps): ReactElement {
+export function ListSection({ title, footer, children }: ListSectionProps): ReactNode {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <View style={styles.section}>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { formatAccessibleName } from './accessibleName';
 import { Text } from './Text';
@@ -30,7 +30,7 @@ export function OptionCard({
   disabledReason,
   role = 'radio',
   style,
-}: OptionCardProps): ReactElement {
+}: OptionCardProps): ReactNode {
   const styles = useStyles();
   const isDisabled = !!disabledReason;
   return (

@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { OverlayPortal } from './OverlayProvider';
@@ -15,7 +15,7 @@ interface OverlayProps {
 }
 
 /** Covers the app with a scrim while it is mounted. Its content positions itself. */
-export function Overlay({ onRequestClose, children }: OverlayProps): ReactElement {
+export function Overlay({ onRequestClose, children }: OverlayProps): ReactNode {
   const styles = useStyles();
   const requestClose = useStableCallback(onRequestClose);
 

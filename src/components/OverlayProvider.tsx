@@ -5,7 +5,6 @@ import {
   useLayoutEffect,
   useMemo,
   useState,
-  type ReactElement,
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +21,7 @@ const OverlayHostContext = createContext<OverlayHost | null>(null);
  * Draws sheets and dialogs above the app, in the order they opened. They are plain views because
  * iOS cannot present a native modal, or the share sheet, while another modal is closing.
  */
-export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
+export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
   const [layers, setLayers] = useState<ReadonlyMap<string, ReactNode>>(new Map());
   useToastClearance(layers.size > 0);
   const host = useMemo<OverlayHost>(

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radii } from './theme';
 
@@ -9,7 +9,7 @@ interface ProgressBarProps {
   label: string;
 }
 
-export function ProgressBar({ progress, label }: ProgressBarProps): ReactElement {
+export function ProgressBar({ progress, label }: ProgressBarProps): ReactNode {
   const styles = useStyles();
   const percent = Math.round(progress * 100);
   return (

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clampToRange } from '../domain/range';
 import { InlineMessage } from './InlineMessage';
@@ -34,7 +34,7 @@ export function QuantityStepper({
   min,
   max,
   onChange,
-}: QuantityStepperProps): ReactElement {
+}: QuantityStepperProps): ReactNode {
   const { fieldRef, isFocused, setFocused } = useFieldFocus();
   const [typingRun, setTypingRun] = useState<TypingRun | null>(null);
   const [message, setMessage] = useState<string | null>(null);

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ContentColumn } from './ContentColumn';
 import { FieldScrollView } from './FieldScrollView';
@@ -17,7 +17,7 @@ export function ScreenBody({
   scrollable = true,
   wide,
   bottomInset = 0,
-}: ScreenBodyProps & { bottomInset?: number }): ReactElement {
+}: ScreenBodyProps & { bottomInset?: number }): ReactNode {
   if (!scrollable) {
     return (
       <ContentColumn wide={wide} style={styles.fixedContent}>

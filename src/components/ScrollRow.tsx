@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from './theme';
 
@@ -9,7 +9,7 @@ interface ScrollRowProps {
 }
 
 /** A horizontally scrolling row of chips or option cards. */
-export function ScrollRow({ children, bleed = spacing.screen }: ScrollRowProps): ReactElement {
+export function ScrollRow({ children, bleed = spacing.screen }: ScrollRowProps): ReactNode {
   return (
     <ScrollView
       horizontal

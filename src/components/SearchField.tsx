@@ -1,6 +1,6 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
@@ -17,7 +17,7 @@ interface SearchFieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ label, style, ...inputProps }: SearchFieldProps): ReactElement {
+export function SearchField({ label, style, ...inputProps }: SearchFieldProps): ReactNode {
   return (
     <FieldFrame style={[styles.frame, style]}>
       <Icon icon={Search} tone="secondary" />

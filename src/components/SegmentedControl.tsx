@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsLargeText } from './fontScale';
 import { Text } from './Text';
@@ -20,7 +20,7 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
-}: SegmentedControlProps<Value>): ReactElement {
+}: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const hasEqualHalves = !useIsLargeText() && options.length === 2;
   return (

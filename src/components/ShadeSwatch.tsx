@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import type { Shade } from '../domain/collection';
 import { Swatch, type SwatchProps } from './Swatch';
 
@@ -6,6 +6,6 @@ interface ShadeSwatchProps extends Pick<SwatchProps, 'size' | 'radius' | 'style'
   shade: Shade;
 }
 
-export function ShadeSwatch({ shade, ...swatchProps }: ShadeSwatchProps): ReactElement {
+export function ShadeSwatch({ shade, ...swatchProps }: ShadeSwatchProps): ReactNode {
   return <Swatch {...swatchProps} imageReference={shade.swatchUrl} colorHex={shade.colorHex} />;
 }

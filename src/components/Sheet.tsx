@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 import { DiscardDialog } from './DiscardDialog';
 import { Overlay } from './Overlay';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
@@ -10,7 +10,7 @@ interface SheetProps extends SheetPanelProps {
 }
 
 /** A panel that rises from the bottom of a phone, and is centred on a tablet. */
-export function Sheet({ hasUnsavedChanges, onClose, ...panelProps }: SheetProps): ReactElement {
+export function Sheet({ hasUnsavedChanges, onClose, ...panelProps }: SheetProps): ReactNode {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const requestClose = useStableCallback(() =>
     hasUnsavedChanges ? setIsConfirmingDiscard(true) : onClose(),

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -42,7 +42,7 @@ export function SheetPanel({
   children,
   footer,
   scrollable = true,
-}: SheetPanelProps): ReactElement {
+}: SheetPanelProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width: windowWidth, height: windowHeight } = useWindowDimensions();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useToneColor, type Tone } from './theme';
 
@@ -11,7 +11,7 @@ interface SpinnerProps {
   fill?: boolean;
 }
 
-export function Spinner({ label, size, tone = 'accent', fill }: SpinnerProps): ReactElement {
+export function Spinner({ label, size, tone = 'accent', fill }: SpinnerProps): ReactNode {
   const color = useToneColor(tone);
   return (
     <ActivityIndicator

@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar } from './ActionBar';
@@ -29,7 +29,7 @@ export function StackScreen({
   header,
   footer,
   ...bodyProps
-}: StackScreenProps): ReactElement {
+}: StackScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (

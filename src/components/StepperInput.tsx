@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, type ReactElement, type RefObject } from 'react';
+import { memo, useEffect, useRef, type ReactNode, type RefObject } from 'react';
 import {
   Keyboard,
   PixelRatio,
@@ -105,7 +105,7 @@ export function StepperInput({
   onStep,
   style,
   ...inputProps
-}: StepperFrameProps & NumberInputProps): ReactElement {
+}: StepperFrameProps & NumberInputProps): ReactNode {
   const frameProps = { label, suffix, isFocused, canDecrease, canIncrease, onStep, style };
   const inputRef = useRef<TextInput>(null);
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import { Svg } from 'react-native-svg';
 import { formatViewBox, type SvgPicture } from '../domain/svg';
@@ -20,7 +20,7 @@ export function SvgPictureView({
   height,
   fit = 'contain',
   label,
-}: SvgPictureViewProps): ReactElement {
+}: SvgPictureViewProps): ReactNode {
   const size = height ? { width, height } : { width, aspectRatio: viewBox.width / viewBox.height };
   return (
     <View role="img" accessible={!!label} aria-label={label} aria-hidden={!label} style={size}>

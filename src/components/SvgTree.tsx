@@ -1,4 +1,4 @@
-import { memo, type ElementType, type ReactElement, type ReactNode } from 'react';
+import { memo, type ElementType, type ReactNode } from 'react';
 import {
   Circle,
   ClipPath,
@@ -18,7 +18,7 @@ import {
 import type { SvgAttributes, SvgNode, SvgTag } from '../domain/svg';
 import { useImageUri } from './ImageUriProvider';
 
-function ResolvedImage({ href, ...attributes }: SvgAttributes): ReactElement {
+function ResolvedImage({ href, ...attributes }: SvgAttributes): ReactNode {
   const resolveImageUri = useImageUri();
   const uri = resolveImageUri(String(href));
   // iOS releases a view's decoded image when the view is removed, and not when its URI changes.

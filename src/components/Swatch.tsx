@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useImageUri } from './ImageUriProvider';
 import { createThemedStyles, radii } from './theme';
@@ -19,7 +19,7 @@ export function Swatch({
   size,
   radius = radii.field,
   style,
-}: SwatchProps): ReactElement {
+}: SwatchProps): ReactNode {
   const styles = useStyles();
   const resolveImageUri = useImageUri();
   const appearance = {

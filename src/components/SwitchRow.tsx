@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Icon, type IconComponent } from './Icon';
@@ -28,7 +28,7 @@ export function SwitchRow({
   value,
   onChange,
   flush,
-}: SwitchRowProps): ReactElement {
+}: SwitchRowProps): ReactNode {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ContentColumn } from './ContentColumn';
@@ -17,7 +17,7 @@ interface TabScreenProps extends ScreenBodyProps {
 }
 
 /** The root screen of a tab, with a large title. The tab bar covers the bottom safe area. */
-export function TabScreen({ title, action, header, ...bodyProps }: TabScreenProps): ReactElement {
+export function TabScreen({ title, action, header, ...bodyProps }: TabScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (

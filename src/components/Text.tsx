@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { preventBreaksInLengths } from '../domain/length';
 import { useMaxFontScale } from './fontScale';
@@ -30,7 +30,7 @@ export function Text({
   style,
   children,
   ...textProps
-}: TextProps): ReactElement {
+}: TextProps): ReactNode {
   const color = useToneColor(tone);
   const maxFontScale = useMaxFontScale();
   return (

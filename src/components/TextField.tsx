@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 import { FieldFrame } from './FieldFrame';
 import { InlineMessage } from './InlineMessage';
@@ -42,7 +42,7 @@ export function TextField({
   focusAccessory,
   onBlur,
   ...inputProps
-}: TextFieldProps): ReactElement {
+}: TextFieldProps): ReactNode {
   const { fieldRef, isFocused, setFocused } = useFieldFocus();
   const characterCount = [...inputProps.value].length;
   return (

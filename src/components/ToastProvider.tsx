@@ -1,12 +1,4 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -53,7 +45,7 @@ export function useToast(): ToastControls {
   return controls;
 }
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
   const [isOverlayOpen, setIsOverlayOpen] = useState(false);
   const controls = useMemo<ToastControls>(
@@ -81,7 +73,7 @@ interface ToastViewProps extends Toast {
   onDismiss: () => void;
 }
 
-function ToastView({ isAtTop, message, action, onDismiss }: ToastViewProps): ReactElement {
+function ToastView({ isAtTop, message, action, onDismiss }: ToastViewProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const position = isAtTop

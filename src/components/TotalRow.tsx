@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Amount } from './Amount';
 import { Text } from './Text';
 import { createThemedStyles, spacing } from './theme';
 
 /** The last row of a `ListSection` of prices. */
-export function TotalRow({ totalText }: { totalText: string }): ReactElement {
+export function TotalRow({ totalText }: { totalText: string }): ReactNode {
   const styles = useStyles();
   return (
     <View accessible aria-label={`Total, ${totalText}`} style={styles.row}>

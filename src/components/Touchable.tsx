@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -23,7 +23,7 @@ export function Touchable({
   disabledStyle = styles.disabled,
   disabled,
   ...pressableProps
-}: TouchableProps): ReactElement {
+}: TouchableProps): ReactNode {
   return (
     <Pressable
       role={role}

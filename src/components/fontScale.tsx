@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 const MAX_FONT_SCALE = 2;
@@ -8,7 +8,7 @@ const LARGE_FONT_SCALE = 1.3;
 const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 /** Limits the text size in a bar that does not scroll, so that it leaves room for the content. */
-export function PinnedTextLimit({ children }: { children: ReactNode }): ReactElement {
+export function PinnedTextLimit({ children }: { children: ReactNode }): ReactNode {
   return <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{children}</MaxFontScaleContext>;
 }
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Drawing } from '../../domain/drawing';
 import { Card } from '../Card';
@@ -11,7 +11,7 @@ export const VIEWS_LABEL = 'Top view, front view and edge section';
 /** The card reaches this far into the screen's margins, to give the views more width. */
 const BLEED = spacing.md;
 
-export function DrawingCard({ drawing }: { drawing: Drawing }): ReactElement {
+export function DrawingCard({ drawing }: { drawing: Drawing }): ReactNode {
   const windowWidth = useWindowDimensions().width;
   const [width, setWidth] = useState(
     Math.min(windowWidth, sizes.maxContentWidth) - 2 * (spacing.screen - BLEED),

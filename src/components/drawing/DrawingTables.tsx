@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { formatDimension, UNIT_NOTES, type Drawing } from '../../domain/drawing';
 import { formatSize } from '../../domain/length';
 import { ListRow } from '../ListRow';
@@ -8,7 +8,7 @@ function appendMetricValue(value: string, metricValue: string | null): string {
   return metricValue === null ? value : `${value}\n[${metricValue}]`;
 }
 
-export function DrawingTables({ drawing }: { drawing: Drawing }): ReactElement {
+export function DrawingTables({ drawing }: { drawing: Drawing }): ReactNode {
   const { displayUnit, specification, parts, centers } = drawing;
   // No-break spaces keep `42 5/8" [1082]` on one line.
   const formatMm = (lengthMm: number): string =>

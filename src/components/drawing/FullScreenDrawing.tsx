@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Drawing } from '../../domain/drawing';
@@ -23,7 +23,7 @@ export function FullScreenDrawing({
   drawing,
   printedPage,
   onClose,
-}: FullScreenDrawingProps): ReactElement {
+}: FullScreenDrawingProps): ReactNode {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const windowSize = useWindowDimensions();

@@ -1,6 +1,6 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -37,7 +37,7 @@ export function ZoomablePicture({
   width,
   height,
   isInScrollView = false,
-}: ZoomablePictureProps): ReactElement {
+}: ZoomablePictureProps): ReactNode {
   const [zoom, setZoom] = useState(INITIAL_ZOOM);
   const frame = { picture: picture.viewBox, viewport: { width, height } };
   const isZoomed = zoom.scale > SCALE_RANGE.min;

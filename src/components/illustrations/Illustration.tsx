@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { Circle, G, Svg } from 'react-native-svg';
 import { useTheme } from '../theme';
 import {
@@ -20,7 +20,7 @@ const ARTWORK_BY_NAME = {
 
 export type IllustrationName = keyof typeof ARTWORK_BY_NAME;
 
-export function Illustration({ name }: { name: IllustrationName }): ReactElement {
+export function Illustration({ name }: { name: IllustrationName }): ReactNode {
   const palette = createIllustrationPalette(useTheme());
   const Artwork = ARTWORK_BY_NAME[name];
   return (

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import type { ArtworkProps } from './palette';
 
-export function VanityArtwork({ palette }: ArtworkProps): ReactElement {
+export function VanityArtwork({ palette }: ArtworkProps): ReactNode {
   return (
     <>
       <Path
@@ -37,7 +37,7 @@ export function VanityArtwork({ palette }: ArtworkProps): ReactElement {
   );
 }
 
-export function QuoteArtwork({ palette }: ArtworkProps): ReactElement {
+export function QuoteArtwork({ palette }: ArtworkProps): ReactNode {
   return (
     <>
       <Rect
@@ -73,7 +73,7 @@ export function QuoteArtwork({ palette }: ArtworkProps): ReactElement {
   );
 }
 
-export function SearchArtwork({ palette }: ArtworkProps): ReactElement {
+export function SearchArtwork({ palette }: ArtworkProps): ReactNode {
   return (
     <>
       <Rect
@@ -122,7 +122,7 @@ export function SearchArtwork({ palette }: ArtworkProps): ReactElement {
   );
 }
 
-export function EnvelopeArtwork({ palette }: ArtworkProps): ReactElement {
+export function EnvelopeArtwork({ palette }: ArtworkProps): ReactNode {
   return (
     <>
       <Path d="M56 86l54-38 54 38v30H56z" fill={palette.accent} />
@@ -150,7 +150,7 @@ export function EnvelopeArtwork({ palette }: ArtworkProps): ReactElement {
   );
 }
 
-export function CrackedSlabArtwork({ palette }: ArtworkProps): ReactElement {
+export function CrackedSlabArtwork({ palette }: ArtworkProps): ReactNode {
   return (
     <>
       <G fill={palette.paper} stroke={palette.line}>

@@ -1,4 +1,4 @@
-import { memo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -86,7 +86,7 @@ export function CameraSurface({
   dimensions,
   targets,
   ...surfaceProps
-}: CameraSurfaceProps): ReactElement {
+}: CameraSurfaceProps): ReactNode {
   return (
     <LayersSlot.Provider value={layers}>
       <DimensionsSlot.Provider value={dimensions}>

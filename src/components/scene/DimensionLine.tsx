@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Camera, SceneDimension } from '../../domain/scene';
 import { Text } from '../Text';
@@ -35,7 +35,7 @@ export function DimensionLine({
   camera,
   label,
   labelShift = 0,
-}: DimensionLineProps): ReactElement {
+}: DimensionLineProps): ReactNode {
   const styles = useStyles();
   const frame = {
     left: dimension.left * camera.scale + camera.x,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Svg } from 'react-native-svg';
 import { formatViewBox, type ViewBox } from '../../domain/svg';
@@ -11,11 +11,7 @@ interface LayerCanvasProps {
 }
 
 /** An `Svg` of the size that its layer has on screen, since a phone makes a bitmap of it. */
-export function LayerCanvas({
-  bounds,
-  rasterScale,
-  children,
-}: LayerCanvasProps): ReactElement | null {
+export function LayerCanvas({ bounds, rasterScale, children }: LayerCanvasProps): ReactNode {
   const width = Math.ceil(bounds.width * rasterScale);
   const height = Math.ceil(bounds.height * rasterScale);
   if (width === 0 || height === 0) {

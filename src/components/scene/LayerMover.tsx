@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
@@ -24,7 +24,7 @@ function UprightMover({
   parallax: { scale },
   dragPositions,
   children,
-}: MoverProps): ReactElement {
+}: MoverProps): ReactNode {
   const style = useAnimatedStyle(() => ({
     transform: [{ translateX: (dragPositions.get()[layerKey] ?? xMm) * scale }],
   }));
@@ -41,7 +41,7 @@ function FlatMover({
   parallax: { scale, shear },
   dragPositions,
   children,
-}: MoverProps): ReactElement {
+}: MoverProps): ReactNode {
   const motion = useDerivedValue(() => {
     const shownXMm = dragPositions.get()[layerKey] ?? xMm;
     const shearFactor = shownXMm * shear;
@@ -72,6 +72,6 @@ function FlatMover({
 }
 
 /** Moves its child to `xMm`, or to its dragged position, with transforms alone. */
-export function LayerMover(props: MoverProps): ReactElement {
+export function LayerMover(props: MoverProps): ReactNode {
   return props.parallax.shear === 0 ? <UprightMover {...props} /> : <FlatMover {...props} />;
 }

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import type { CollectionRecords } from '../../domain/collection';
 import type { DisplayUnit } from '../../domain/length';
@@ -41,7 +41,7 @@ export interface SceneContentProps {
   onMoveSinks(leftOffsetMm: number): void;
 }
 
-export function SceneStage(props: SceneContentProps & { viewport: Viewport }): ReactElement {
+export function SceneStage(props: SceneContentProps & { viewport: Viewport }): ReactNode {
   const { project, collection, displayUnit, focus, selectedItemId, viewport } = props;
   const camera = useStableValue(getFocusCamera(project, focus, viewport));
   const {

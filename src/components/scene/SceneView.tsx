@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getFinish } from '../../domain/room/finishes';
 import { radii } from '../theme';
@@ -11,7 +11,7 @@ interface SceneViewProps extends SceneContentProps {
 }
 
 /** The interactive scene. It fills its parent, and draws once it knows its size. */
-export function SceneView({ topInset, ...contentProps }: SceneViewProps): ReactElement {
+export function SceneView({ topInset, ...contentProps }: SceneViewProps): ReactNode {
   const { width, height, handleLayout } = useSettledSize();
   // The rounded corners of the panel below overlap the scene.
   const viewport = useMemo(

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { getBottom, getRight, padBox } from '../../domain/boxes';
@@ -38,7 +38,7 @@ export function SelectionFrame({
   dragPositions,
   isDragging,
   onRemove,
-}: SelectionFrameProps): ReactElement {
+}: SelectionFrameProps): ReactNode {
   const styles = useStyles();
   const { key, xMm, target } = layer;
   const frame = padBox(

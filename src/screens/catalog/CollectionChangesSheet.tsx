@@ -1,6 +1,6 @@
 import Bath from 'lucide-react-native/icons/bath';
 import SquareRoundCorner from 'lucide-react-native/icons/square-round-corner';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { InlineMessage } from '../../components/InlineMessage';
@@ -33,7 +33,7 @@ function describeRecord(record: RecordChange['record']): { label: string; priceU
     : { label: 'Sink', priceUnit: '' };
 }
 
-function RecordPicture({ record }: Pick<RecordChange, 'record'>): ReactElement {
+function RecordPicture({ record }: Pick<RecordChange, 'record'>): ReactNode {
   const styles = useStyles();
   if ('swatchUrl' in record) {
     return <ShadeSwatch shade={record} size={PICTURE_SIZE} radius={radii.small} />;
@@ -45,7 +45,7 @@ function RecordPicture({ record }: Pick<RecordChange, 'record'>): ReactElement {
   );
 }
 
-function ChangeRow({ type, record, price, previousPrice }: RecordChange): ReactElement {
+function ChangeRow({ type, record, price, previousPrice }: RecordChange): ReactNode {
   const pricing = useAppSelector(selectPricing);
   const formatUnitPrice = useAppSelector(selectUnitPriceFormatter);
   const { label, priceUnit } = describeRecord(record);
@@ -77,7 +77,7 @@ export function CollectionChangesSheet({
   version,
   changes,
   onClose,
-}: CollectionChangesSheetProps): ReactElement {
+}: CollectionChangesSheetProps): ReactNode {
   const isClientView = useAppSelector(selectIsClientView);
   const hasPriceChange = changes.some(change => change.type === 'repriced');
   return (

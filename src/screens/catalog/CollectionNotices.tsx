@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { spacing } from '../../components/theme';
@@ -28,7 +28,7 @@ interface OutcomeProps {
   onDismiss: () => void;
 }
 
-function UpToDateBanner({ onDismiss }: OutcomeProps): ReactElement {
+function UpToDateBanner({ onDismiss }: OutcomeProps): ReactNode {
   const message = 'Your collection is up to date.';
   useAnnouncement(message);
   return <Banner icon={CircleCheck} message={message} onDismiss={onDismiss} />;
@@ -37,7 +37,7 @@ function UpToDateBanner({ onDismiss }: OutcomeProps): ReactElement {
 function UpdatedBanner({
   changes,
   onDismiss,
-}: OutcomeProps & { changes: RecordChange[] }): ReactElement {
+}: OutcomeProps & { changes: RecordChange[] }): ReactNode {
   const version = useAppSelector(state => selectInstalledCollection(state).version);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = `Updated to version ${version}`;
@@ -63,7 +63,7 @@ function UpdatedBanner({
 function FailureBanner({
   reason,
   onDismiss,
-}: OutcomeProps & { reason: UpdateFailureReason }): ReactElement {
+}: OutcomeProps & { reason: UpdateFailureReason }): ReactNode {
   const isOffline = reason === 'serverUnavailable';
   return (
     <Banner
@@ -76,7 +76,7 @@ function FailureBanner({
   );
 }
 
-function IdleNotice(): ReactElement | null {
+function IdleNotice(): ReactNode {
   const wasRestored = useAppSelector(selectWasCollectionRestored);
   const availableVersion = useAppSelector(selectAvailableVersion);
   const isOffline = useAppSelector(selectIsCollectionOffline);
@@ -97,7 +97,7 @@ function IdleNotice(): ReactElement | null {
 function UpdateNotice({
   update,
   onDismiss,
-}: OutcomeProps & { update: CollectionUpdate }): ReactElement {
+}: OutcomeProps & { update: CollectionUpdate }): ReactNode {
   switch (update.status) {
     case 'idle':
       return <IdleNotice />;
@@ -113,7 +113,7 @@ function UpdateNotice({
 }
 
 /** An update's availability, progress or outcome, and the Offline banner. */
-export function CollectionNotices(): ReactElement {
+export function CollectionNotices(): ReactNode {
   const dispatch = useAppDispatch();
   const update = useAppSelector(selectCollectionUpdate);
   const isOffline = useAppSelector(selectIsCollectionOffline);

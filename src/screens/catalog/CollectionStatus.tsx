@@ -1,5 +1,5 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useIsLargeText } from '../../components/fontScale';
@@ -15,7 +15,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { CollectionNotices } from './CollectionNotices';
 
 /** The installed version and its date, the update button and the notices. */
-export function CollectionStatus(): ReactElement {
+export function CollectionStatus(): ReactNode {
   const dispatch = useAppDispatch();
   const { version, publishedAt } = useAppSelector(selectInstalledCollection);
   const isUpdating = useAppSelector(state => selectCollectionUpdate(state).status === 'running');

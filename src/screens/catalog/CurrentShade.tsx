@@ -1,17 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ShadeSwatch } from '../../components/ShadeSwatch';
 import { Text } from '../../components/Text';
 import { radii, spacing } from '../../components/theme';
 import type { Shade } from '../../domain/collection';
 
-export function CurrentShade({
-  shade,
-  totalText,
-}: {
-  shade: Shade;
-  totalText: string;
-}): ReactElement {
+export function CurrentShade({ shade, totalText }: { shade: Shade; totalText: string }): ReactNode {
   return (
     <View accessible style={styles.currentShade}>
       <ShadeSwatch shade={shade} size={40} radius={radii.small} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { ShadeFilter } from '../../domain/collection';
@@ -36,7 +36,7 @@ function getContent({ hasQuery, filter, onClearQuery, onClearFilter }: NoShadesF
   };
 }
 
-export function NoShadesFound(props: NoShadesFoundProps): ReactElement {
+export function NoShadesFound(props: NoShadesFoundProps): ReactNode {
   const content = getContent(props);
   useAnnouncement(content.title);
   return <EmptyState illustration="noResults" {...content} />;

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PinnedTextLimit } from '../../components/fontScale';
 import { SearchField } from '../../components/SearchField';
@@ -12,7 +12,7 @@ import { ShadeFilterChips } from './ShadeFilterChips';
 import { ShadeGrid, type ShadeGridOptions } from './ShadeGrid';
 
 /** The search field, filter chips and grid of the Catalog, the picker and the comparison. */
-export function ShadeBrowser(gridOptions: ShadeGridOptions): ReactElement {
+export function ShadeBrowser(gridOptions: ShadeGridOptions): ReactNode {
   const index = useAppSelector(selectShadeIndex);
   const favoriteShadeIds = useAppSelector(state => selectSettings(state).favoriteShadeIds);
   const [typedQuery, setTypedQuery] = useState('');

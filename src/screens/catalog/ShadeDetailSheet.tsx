@@ -1,6 +1,6 @@
 import Heart from 'lucide-react-native/icons/heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -24,7 +24,7 @@ interface ShadeDetailSheetProps {
   onClose: () => void;
 }
 
-export function ShadeDetailSheet({ shade, onClose }: ShadeDetailSheetProps): ReactElement {
+export function ShadeDetailSheet({ shade, onClose }: ShadeDetailSheetProps): ReactNode {
   const dispatch = useAppDispatch();
   const { pricing, isClientView, favoriteShadeIds } = useAppSelector(selectSettings);
   const isSample = useAppSelector(state => selectInstalledCollection(state).isSample);

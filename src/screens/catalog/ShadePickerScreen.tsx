@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InlineMessage } from '../../components/InlineMessage';
 import { StackScreen } from '../../components/StackScreen';
@@ -11,7 +11,7 @@ import { CurrentShade } from './CurrentShade';
 import { ShadeBrowser } from './ShadeBrowser';
 import { useShadeChoice } from './useShadeChoice';
 
-function ShadePicker({ project }: { project: Project }): ReactElement {
+function ShadePicker({ project }: { project: Project }): ReactNode {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { currentShade, blockingMessage, formatShadeTotal, applyShade } = useShadeChoice(project);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
@@ -6,7 +6,7 @@ import { createThemedStyles, radii, spacing } from '../../components/theme';
 import { useAnnouncement } from '../../components/useAnnouncement';
 
 /** `progress` is null while the manifest is being checked. */
-export function UpdateProgress({ progress }: { progress: number | null }): ReactElement {
+export function UpdateProgress({ progress }: { progress: number | null }): ReactNode {
   const styles = useStyles();
   const label = progress === null ? 'Checking for a new version' : 'Updating the collection';
   useAnnouncement(label);

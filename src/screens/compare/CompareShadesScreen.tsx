@@ -1,6 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/Banner';
@@ -22,7 +22,7 @@ import { ComparisonCard } from './ComparisonCard';
 /** The title bar, the footer and the padding around the cards. */
 const SCREEN_FRAME_HEIGHT = 152;
 
-function ShadeComparison({ project }: { project: Project }): ReactElement {
+function ShadeComparison({ project }: { project: Project }): ReactNode {
   const navigation = useNavigation();
   const collection = useAppSelector(selectCollection);
   const { pricing, favoriteShadeIds, recentShadeIds } = useAppSelector(selectSettings);

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
@@ -27,7 +27,7 @@ export function ComparedShadesSheet({
   formatTotal,
   onConfirm,
   onClose,
-}: ComparedShadesSheetProps): ReactElement {
+}: ComparedShadesSheetProps): ReactNode {
   const [shades, setShades] = useState(initialShades);
   const [wasLimitReached, setWasLimitReached] = useState(false);
   // Above the keyboard, the footer would leave no room for the results.

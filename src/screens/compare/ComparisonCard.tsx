@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatAccessibleName } from '../../components/accessibleName';
 import { Amount } from '../../components/Amount';
@@ -37,7 +37,7 @@ export function ComparisonCard({
   differenceText,
   onApply,
   onRemove,
-}: ComparisonCardProps): ReactElement {
+}: ComparisonCardProps): ReactNode {
   const isCurrent = shade.id === project.shadeId;
   const projectInShade = useMemo(() => ({ ...project, shadeId: shade.id }), [project, shade.id]);
   const comparisonText = isCurrent ? 'Current shade' : differenceText;

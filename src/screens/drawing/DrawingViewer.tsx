@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { FullScreenDrawing } from '../../components/drawing/FullScreenDrawing';
 import { buildDrawingPage, buildPagePicture } from '../../domain/documents';
 import type { Drawing } from '../../domain/drawing';
@@ -14,7 +14,7 @@ interface DrawingViewerProps {
 }
 
 /** Adds the printed page, which is laid out only while the viewer is open. */
-export function DrawingViewer({ project, drawing, onClose }: DrawingViewerProps): ReactElement {
+export function DrawingViewer({ project, drawing, onClose }: DrawingViewerProps): ReactNode {
   const collection = useAppSelector(selectCollection);
   const { displayUnit, paperSize } = useAppSelector(selectSettings);
   const printedPage = useMemo(() => {

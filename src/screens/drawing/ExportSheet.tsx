@@ -1,5 +1,5 @@
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -22,7 +22,7 @@ export function ExportSheet({
 }: {
   project: Project;
   onClose: () => void;
-}): ReactElement {
+}): ReactNode {
   const dispatch = useAppDispatch();
   const paperSize = useAppSelector(state => selectSettings(state).paperSize);
   const [includeEstimate, setIncludeEstimate] = useState(false);
