@@ -17,8 +17,8 @@ export interface ServerStack {
   apiUrl: string;
   /** Waits for an email to `recipient`, and removes it from the SMTP sink. */
   takeEmail(recipient: string): Promise<Email>;
-  /** Publishes the sample collection with an edited `shades.csv`. Later tests see it too. */
-  publishCollection(editShades: (csvText: string) => string): Promise<void>;
+  /** Publishes the sample with an edited `shades.csv`, for later tests too. Returns its version. */
+  publishCollection(editShades: (csvText: string) => string): Promise<number>;
   stop(): Promise<void>;
 }
 
@@ -81,6 +81,7 @@ export async function startServerStack(): Promise<ServerStack> {
       );
       // Each web process caches the manifest briefly.
       await expect.poll(fetchManifestVersion).toBeGreaterThan(previousVersion);
+      return fetchManifestVersion();
     },
     async stop() {
       child.stdin.end();
