@@ -40,7 +40,7 @@ export async function runScenario(scenario: Scenario, options: RunOptions): Prom
     contextOptions: { reducedMotion: 'reduce', locale: 'en-US' },
   });
 
-  async function capture(stateName: string): Promise<void> {
+  async function captureState(stateName: string): Promise<void> {
     const label = `${scenario.name}.${stateName.toLowerCase().replaceAll(' ', '-')}`;
     for (const colorScheme of colorSchemes) {
       const filePath = path.join(outputDirectory, `${device}-${colorScheme}`, `${label}.png`);
@@ -54,7 +54,7 @@ export async function runScenario(scenario: Scenario, options: RunOptions): Prom
   }
 
   try {
-    await scenario.run(page, capture);
+    await scenario.run(page, captureState);
   } finally {
     await page.close();
   }

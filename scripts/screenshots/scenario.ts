@@ -8,7 +8,7 @@ export type Capture = (stateName: string) => Promise<void>;
 /** One launch of the app, and the steps that lead through some of its states. */
 export interface Scenario extends AppOptions {
   name: string;
-  run(page: Page, capture: Capture): Promise<void>;
+  run(page: Page, captureState: Capture): Promise<void>;
 }
 
 export async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {

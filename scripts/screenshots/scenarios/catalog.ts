@@ -15,20 +15,20 @@ import {
 export const CATALOG_SCENARIOS: Scenario[] = [
   {
     name: 'catalog',
-    async run(page, capture) {
+    async run(page, captureState) {
       await openTab(page, 'Catalog');
-      await capture('grid');
+      await captureState('grid');
       await pressButtons(page, /^Verde Alpi/);
-      await capture('detail');
+      await captureState('detail');
       await pressButtons(page, 'Close');
       await enterSearch(page, 'zzz');
-      await capture('no-results');
+      await captureState('no-results');
       await pressButtons(page, 'Clear search');
       await chooseOption(page, 'Favourites');
-      await capture('no-favourites');
+      await captureState('no-favourites');
       await chooseOption(page, 'All');
       await setOnline(page, false);
-      await capture('offline');
+      await captureState('offline');
     },
   },
   {
@@ -36,58 +36,58 @@ export const CATALOG_SCENARIOS: Scenario[] = [
     storageEntries: createStorageEntries({ projects: [createTestProject()] }),
     beforeStart: page =>
       page.evaluate(() => window.preview.services.endpoint.publishSecondVersion()),
-    async run(page, capture) {
+    async run(page, captureState) {
       await openTab(page, 'Catalog');
-      await capture('available');
+      await captureState('available');
       await injectFault(page, { effect: 'fail', operations: ['files.move'], count: 1 });
       await pressButtons(page, 'Update collection');
       await waitForText(page, 'Update failed');
-      await capture('failed');
+      await captureState('failed');
       await pressButtons(page, 'Update collection');
       await waitForText(page, 'Updated to');
-      await capture('updated');
+      await captureState('updated');
       await pressButtons(page, 'Details');
-      await capture('changes');
+      await captureState('changes');
       await pressButtons(page, 'Close');
       await openTab(page, 'Projects');
-      await capture('discontinued');
+      await captureState('discontinued');
     },
   },
   {
     name: 'catalog-download',
     beforeStart: page =>
       page.evaluate(() => window.preview.services.endpoint.publishSecondVersion()),
-    async run(page, capture) {
+    async run(page, captureState) {
       await openTab(page, 'Catalog');
       await injectFault(page, { effect: 'hang', operations: ['files.download'] });
       await pressButtons(page, 'Update collection');
-      await capture('progress');
+      await captureState('progress');
     },
   },
   {
     name: 'compare',
     storageEntries: createDemoEntries(),
-    async run(page, capture) {
+    async run(page, captureState) {
       await pressButtons(page, /^Hotel 2F,/);
       await openTab(page, 'Shade');
       await pressButtons(page, 'All shades');
-      await capture('picker');
+      await captureState('picker');
       await pressButtons(page, 'Back', 'Compare shades');
-      await capture('shades');
+      await captureState('shades');
       await pressButtons(page, 'Add or change shades');
-      await capture('choice');
+      await captureState('choice');
     },
   },
   {
     name: 'compare-extreme',
     storageEntries: createExtremeEntries(),
-    async run(page, capture) {
+    async run(page, captureState) {
       await pressButtons(page, /^Grand Hotel/);
       await openTab(page, 'Shade');
       await pressButtons(page, 'All shades');
-      await capture('picker');
+      await captureState('picker');
       await pressButtons(page, 'Back', 'Compare shades');
-      await capture('shades');
+      await captureState('shades');
     },
   },
 ];

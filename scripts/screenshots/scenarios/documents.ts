@@ -14,61 +14,61 @@ export const DOCUMENT_SCENARIOS: Scenario[] = [
   {
     name: 'drawing',
     storageEntries: createDemoEntries(),
-    async run(page, capture) {
+    async run(page, captureState) {
       await pressButtons(page, /^Hotel 2F,/, /^Estimated total/);
-      await capture('estimate');
+      await captureState('estimate');
       await pressButtons(page, 'View drawing');
-      await capture('views');
+      await captureState('views');
       await pressButtons(page, 'Full screen');
-      await capture('full-screen');
+      await captureState('full-screen');
       await chooseOption(page, 'PDF page');
-      await capture('pdf-page');
+      await captureState('pdf-page');
       await pressButtons(page, /^Close/, 'Export PDF');
-      await capture('export');
+      await captureState('export');
       await injectFault(page, { effect: 'fail', operations: ['pdfRenderer.renderPdf'] });
       await pressButtons(page, 'Share PDF');
-      await capture('export-failure');
+      await captureState('export-failure');
     },
   },
   {
     name: 'drawing-extreme',
     storageEntries: createExtremeEntries(),
-    async run(page, capture) {
+    async run(page, captureState) {
       await pressButtons(page, /^Grand Hotel/, /^Estimated total/);
-      await capture('estimate');
+      await captureState('estimate');
       await scrollToText(page, 'Total');
-      await capture('estimate-end');
+      await captureState('estimate-end');
       await pressButtons(page, 'View drawing');
-      await capture('views');
+      await captureState('views');
       await scrollToText(page, 'Size');
-      await capture('tables');
+      await captureState('tables');
       await pressButtons(page, 'Back', 'Back', /^Back from/, /^Lobby/, /^Estimated total/);
-      await capture('blocked-estimate');
+      await captureState('blocked-estimate');
       await pressButtons(page, 'Back', 'Drawing');
-      await capture('blocked-drawing');
+      await captureState('blocked-drawing');
     },
   },
   {
     name: 'send',
     storageEntries: createDemoEntries({ senderEmail: '' }),
     isOnline: false,
-    async run(page, capture) {
+    async run(page, captureState) {
       await pressButtons(page, /^Hotel 2F,/, 'Drawing', 'Send by email');
-      await capture('form');
+      await captureState('form');
       await fillField(page, 'To', 'orders@workshop');
       await fillField(page, 'Note (optional)', 'Please confirm the lead time. '.repeat(18));
       await pressButtons(page, 'Send');
-      await capture('errors');
+      await captureState('errors');
       await pressButtons(page, 'Back');
-      await capture('discard');
+      await captureState('discard');
       await pressButtons(page, 'Keep editing');
       await fillField(page, 'To', 'orders@workshop.example');
       await fillField(page, 'Note (optional)', 'Please confirm the lead time.');
       await pressButtons(page, 'Send');
       await page.getByRole('heading', { name: 'Queued' }).waitFor();
-      await capture('queued');
+      await captureState('queued');
       await pressButtons(page, /^Cancel the email/);
-      await capture('cancel');
+      await captureState('cancel');
       await pressButtons(page, 'Keep it');
       await page.evaluate(() => {
         const message = 'Too many emails. Try again in 12 minutes.';
@@ -78,20 +78,20 @@ export const DOCUMENT_SCENARIOS: Scenario[] = [
       });
       await setOnline(page, true);
       await page.getByRole('heading', { name: 'Failed' }).waitFor();
-      await capture('failed');
+      await captureState('failed');
       await pressButtons(page, 'Retry');
       await page.getByRole('heading', { name: 'Sending' }).waitFor();
-      await capture('sending');
+      await captureState('sending');
       await page.evaluate(() => {
         window.preview.services.endpoint.sends[0]!.status = 'sent';
       });
       await page.getByRole('heading', { name: 'Sent', exact: true }).waitFor();
-      await capture('sent');
+      await captureState('sent');
       await page.reload();
       await openTab(page, 'Settings');
       await pressButtons(page, /^Send history/);
       await waitForText(page, 'orders@workshop.example');
-      await capture('history');
+      await captureState('history');
     },
   },
 ];

@@ -16,44 +16,44 @@ export const QUOTE_SCENARIOS: Scenario[] = [
   {
     name: 'quotes',
     storageEntries: createDemoEntries(),
-    async run(page, capture) {
+    async run(page, captureState) {
       await chooseOption(page, 'Quotes');
-      await capture('list');
+      await captureState('list');
       await pressButtons(page, 'New', 'Create quote');
-      await capture('name-missing');
+      await captureState('name-missing');
       await pressButtons(page, 'Close', /^Atrium/);
-      await capture('no-lines');
+      await captureState('no-lines');
       await pressButtons(page, 'Quote options', 'Delete');
-      await capture('delete');
+      await captureState('delete');
       await pressButtons(page, 'Cancel', 'Back', /^Harbour/);
-      await capture('editor');
+      await captureState('editor');
       await scrollToText(page, 'Pricing');
-      await capture('totals');
+      await captureState('totals');
       for (const [stateName, buttonName] of Object.entries(SHEET_BUTTONS)) {
         await pressButtons(page, buttonName);
-        await capture(stateName);
+        await captureState(stateName);
         await pressButtons(page, 'Close');
       }
       await pressButtons(page, 'Send by email');
-      await capture('send');
+      await captureState('send');
       await pressButtons(page, 'Back', /^Revision 1/);
-      await capture('revision');
+      await captureState('revision');
       await pressButtons(page, /^Line 2/);
-      await capture('issued-drawing');
+      await captureState('issued-drawing');
     },
   },
   {
     name: 'quotes-extreme',
     storageEntries: createExtremeEntries(),
-    async run(page, capture) {
+    async run(page, captureState) {
       await chooseOption(page, 'Quotes');
-      await capture('list');
+      await captureState('list');
       await pressButtons(page, /^Grand Metropolitan/);
-      await capture('price-changed');
+      await captureState('price-changed');
       await scrollToText(page, 'Pricing');
-      await capture('totals');
+      await captureState('totals');
       await pressButtons(page, 'Back', /^Mrs Okafor/);
-      await capture('blocked');
+      await captureState('blocked');
     },
   },
 ];

@@ -17,75 +17,75 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
   {
     name: 'settings-prices',
     storageEntries: createDemoEntries(),
-    async run(page, capture) {
+    async run(page, captureState) {
       await openTab(page, 'Settings');
-      await capture('list');
+      await captureState('list');
       await pressButtons(page, /^Coefficient/);
       await fillField(page, 'Multiply every total by', '12');
       await pressButtons(page, 'Save');
-      await capture('coefficient-error');
+      await captureState('coefficient-error');
       await pressButtons(page, 'Close', /^Discard/, /^Processing prices/);
-      await capture('processing');
+      await captureState('processing');
       await pressButtons(page, 'Back', /^Shade prices/);
-      await capture('shades');
+      await captureState('shades');
       await pressButtons(page, /^Alpine White/);
-      await capture('override');
+      await captureState('override');
       await pressButtons(page, 'Close', 'Back', /^Currency/);
       await chooseOption(page, 'EUR');
       await fillField(page, 'Exchange rate', '0.92');
-      await capture('currency');
+      await captureState('currency');
       await pressButtons(page, 'Save', /^Currency/);
       await fillField(page, 'Exchange rate', '0.95');
       await pressButtons(page, 'Save');
-      await capture('conversion');
+      await captureState('conversion');
       await pressButtons(page, /^Keep my/, 'Reset to defaults');
-      await capture('reset');
+      await captureState('reset');
     },
   },
   {
     name: 'settings-details',
     storageEntries: createDemoEntries(),
-    async run(page, capture) {
+    async run(page, captureState) {
       await openTab(page, 'Settings');
       await scrollToText(page, 'About');
-      await capture('list-end');
+      await captureState('list-end');
       for (const title of ['Name and email', 'Company details', 'Tax and terms', 'About']) {
         await pressButtons(page, new RegExp(`^${title}`));
-        await capture(title);
+        await captureState(title);
         await pressButtons(page, 'Back');
       }
       await pressButtons(page, /^Backup and restore/);
       await chooseBackup(page, 'Not a backup');
-      await capture('backup-error');
+      await captureState('backup-error');
       const data = { projects: [createTestProject()], quotes: [createTestQuote({ id: 'new' })] };
       await chooseBackup(page, createBackupText(data));
-      await capture('restore');
+      await captureState('restore');
       await pressButtons(page, 'Restore');
-      await capture('restored');
+      await captureState('restored');
     },
   },
   {
     name: 'settings-extreme',
     storageEntries: createExtremeEntries(),
-    async run(page, capture) {
+    async run(page, captureState) {
       await openTab(page, 'Settings');
-      await capture('list');
+      await captureState('list');
       await pressButtons(page, /^Processing prices/);
-      await capture('processing');
+      await captureState('processing');
       await pressButtons(page, 'Back', /^Shade prices/);
-      await capture('shades');
+      await captureState('shades');
     },
   },
   {
     name: 'client-view',
     storageEntries: createDemoEntries(),
-    async run(page, capture) {
+    async run(page, captureState) {
       await openTab(page, 'Settings');
       await page.getByRole('switch', { name: 'Client view' }).click();
-      await capture('settings');
+      await captureState('settings');
       await openTab(page, 'Projects');
       await pressButtons(page, /^Hotel 2F,/, /^Estimated total/);
-      await capture('estimate');
+      await captureState('estimate');
     },
   },
 ];
