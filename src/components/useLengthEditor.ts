@@ -1,4 +1,5 @@
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import {
   formatLength,
@@ -136,17 +137,21 @@ export function useLengthEditor({
     return () => subscription.remove();
   }, [revertInvalidText]);
 
-  // Unmounting fires no blur, and would leave 999 applied where 9999 was typed. It also removes the
-  // inline message, so a toast repeats one that the user had no time to read.
-  const commitOnUnmount = useStableCallback(() => {
+  // Unmounting fires no blur, and would leave 999 applied where 9999 was typed. That, or a covering
+  // screen, also hides the inline message, so a toast repeats one that the user had no time to read.
+  const commitOnHide = useStableCallback(() => {
     commitText();
     const { current } = lastCorrection;
     if (current && Date.now() - current.timeMs < MIN_READING_TIME_MS) {
       showToast(current.summary);
     }
+    lastCorrection.current = null;
   });
   // A layout effect's cleanup runs before the passive one in which the screen closes its session.
-  useLayoutEffect(() => commitOnUnmount, [commitOnUnmount]);
+  useLayoutEffect(() => commitOnHide, [commitOnHide]);
+  // A field in an overlay has no navigation context.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', commitOnHide), [navigation, commitOnHide]);
 
   return {
     text: typingRun?.text ?? formatLengthNumber(valueMm, limits.unit),

@@ -99,3 +99,12 @@ test('still stores 1219 mm after its 48 inches are typed again', async () => {
   await enterText('Length', '48');
   expect((await readSavedProject(services)).lengthMm).toBe(1219);
 });
+
+test('says on the Drawing screen that a length was clamped on the way there', async () => {
+  await openDesigner(createTestProject());
+  await enterText('Length', '4500');
+
+  await pressButton('Drawing');
+
+  expect(screen.getByText(/^Length is now 3000 mm\./)).toBeOnTheScreen();
+});
